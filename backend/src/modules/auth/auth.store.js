@@ -1,0 +1,94 @@
+// Each limit is checked and counted in one statement, so it holds across requests and servers.
+export function createAuthStore(query) {
+  return {
+    /** Replaces the email's code. False when it is too soon, or `limit` codes have been sent. */
+    async saveCode({ email, codeHash, time, expiresAt, resendAt, countResetsAt, limit }) {
+      const { rowCount } = await query(
+        `INSERT INTO sign_in_codes AS previous
+           (email, code_hash, expires_at, resend_at, count_resets_at)
+         VALUES ($1, $2, $3, $4, $5)
+         ON CONFLICT (email) DO UPDATE SET
+           code_hash = excluded.code_hash,
+           expires_at = excluded.expires_at,
+           resend_at = excluded.resend_at,
+           tries = 0,
+           sent_count = CASE WHEN previous.count_resets_at > $6
+             THEN previous.sent_count + 1 ELSE 1 END,
+           count_resets_at = CASE WHEN previous.count_resets_at > $6
+             THEN previous.count_resets_at ELSE excluded.count_resets_at END
+         WHERE previous.resend_at <= $6
+           AND (previous.sent_count < $7 OR previous.count_resets_at <= $6)`,
+        [email, codeHash, expiresAt, resendAt, countResetsAt, time, limit],
+      );
+      return rowCount === 1;
+    },
+
+    async findCodeLimits(email) {
+      const { rows } = await query(
+        `SELECT resend_at AS "resendAt", sent_count AS "sentCount",
+           count_resets_at AS "countResetsAt"
+         FROM sign_in_codes WHERE email = $1`,
+        [email],
+      );
+      return rows[0] ?? null;
+    },
+
+    async withdrawUntriedCode({ email, codeHash, time }) {
+      await query(
+        `UPDATE sign_in_codes SET expires_at = $3, resend_at = $3, sent_count = sent_count - 1
+         WHERE email = $1 AND code_hash = $2 AND tries = 0`,
+        [email, codeHash, time],
+      );
+    },
+
+    /** False when the email has no live code with a try left. */
+    async spendTry({ email, time, limit }) {
+      const { rowCount } = await query(
+        `UPDATE sign_in_codes SET tries = tries + 1
+         WHERE email = $1 AND expires_at > $2 AND tries < $3`,
+        [email, time, limit],
+      );
+      return rowCount === 1;
+    },
+
+    /** Gives the account, made now if it is new, or null when the code is not the email's. */
+    async exchangeCodeForSession({ email, codeHash, tokenHash, time, expiresAt }) {
+      const { rows } = await query(
+        `WITH used_code AS (
+           DELETE FROM sign_in_codes WHERE email = $1 AND code_hash = $2 RETURNING email
+         ), account AS (
+           INSERT INTO accounts (email, created_at) SELECT email, $4 FROM used_code
+           -- DO NOTHING would return no row for an account that exists.
+           ON CONFLICT (email) DO UPDATE SET created_at = accounts.created_at
+           RETURNING id, email, created_at
+         ), new_session AS (
+           INSERT INTO sessions (token_hash, account_id, expires_at) SELECT $3, id, $5 FROM account
+         )
+         SELECT id, email, created_at AS "createdAt" FROM account`,
+        [email, codeHash, tokenHash, time, expiresAt],
+      );
+      return rows[0] ?? null;
+    },
+
+    /** Gives the session's account id, or null when the session is unknown or has expired. */
+    async extendSession({ tokenHash, time, expiresAt }) {
+      const { rows } = await query(
+        `UPDATE sessions SET expires_at = $3 WHERE token_hash = $1 AND expires_at > $2
+         RETURNING account_id`,
+        [tokenHash, time, expiresAt],
+      );
+      return rows[0]?.account_id ?? null;
+    },
+
+    async removeSession(tokenHash) {
+      await query("DELETE FROM sessions WHERE token_hash = $1", [tokenHash]);
+    },
+
+    async removeExpired(time) {
+      await query("DELETE FROM sign_in_codes WHERE greatest(expires_at, count_resets_at) <= $1", [
+        time,
+      ]);
+      await query("DELETE FROM sessions WHERE expires_at <= $1", [time]);
+    },
+  };
+}

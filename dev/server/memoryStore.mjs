@@ -1,0 +1,105 @@
+import { createHash } from "node:crypto";
+
+// The phone names its database by account id, so an email must keep its id over restarts.
+function accountIdOf(email) {
+  const hex = createHash("sha256").update(email).digest("hex");
+  // The two 8s are the version and variant of a custom UUID (RFC 9562, section 5.8).
+  return hex.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
+}
+
+function removeWhere(rows, matches) {
+  for (const [key, row] of rows) {
+    if (matches(row)) rows.delete(key);
+  }
+}
+
+function createAuthStore({ accounts, codes, sessions }) {
+  return {
+    async saveCode({ email, codeHash, time, expiresAt, resendAt, countResetsAt, limit }) {
+      const last = codes.get(email);
+      const count =
+        last?.countResetsAt > time
+          ? { sentCount: last.sentCount + 1, countResetsAt: last.countResetsAt }
+          : { sentCount: 1, countResetsAt };
+      if (last?.resendAt > time || count.sentCount > limit) return false;
+      codes.set(email, { codeHash, expiresAt, resendAt, tries: 0, ...count });
+      return true;
+    },
+
+    async findCodeLimits(email) {
+      return codes.get(email) ?? null;
+    },
+
+    async withdrawUntriedCode({ email, codeHash, time }) {
+      const code = codes.get(email);
+      if (code?.codeHash !== codeHash || code.tries > 0) return;
+      Object.assign(code, { expiresAt: time, resendAt: time, sentCount: code.sentCount - 1 });
+    },
+
+    async spendTry({ email, time, limit }) {
+      const code = codes.get(email);
+      if (!code || code.expiresAt <= time || code.tries >= limit) return false;
+      code.tries += 1;
+      return true;
+    },
+
+    async exchangeCodeForSession({ email, codeHash, tokenHash, time, expiresAt }) {
+      if (codes.get(email)?.codeHash !== codeHash) return null;
+      codes.delete(email);
+      const id = accountIdOf(email);
+      if (!accounts.has(id)) accounts.set(id, { id, email, createdAt: time });
+      sessions.set(tokenHash, { accountId: id, expiresAt });
+      return accounts.get(id);
+    },
+
+    async extendSession({ tokenHash, time, expiresAt }) {
+      const session = sessions.get(tokenHash);
+      if (!session || session.expiresAt <= time) return null;
+      session.expiresAt = expiresAt;
+      return session.accountId;
+    },
+
+    async removeSession(tokenHash) {
+      sessions.delete(tokenHash);
+    },
+  };
+}
+
+function createAccountStore({ accounts, codes, sessions, usage }) {
+  return {
+    async remove(accountId) {
+      codes.delete(accounts.get(accountId)?.email);
+      accounts.delete(accountId);
+      removeWhere(sessions, (row) => row.accountId === accountId);
+      removeWhere(usage, (row) => row.accountId === accountId);
+    },
+  };
+}
+
+function createCoachStore({ usage }) {
+  return {
+    async spendMessage({ accountId, date, limit }) {
+      const key = `${accountId} ${date}`;
+      const messages = usage.get(key)?.messages ?? 0;
+      if (messages >= limit) return false;
+      usage.set(key, { accountId, messages: messages + 1 });
+      return true;
+    },
+
+    async refundMessage({ accountId, date }) {
+      const row = usage.get(`${accountId} ${date}`);
+      if (row) row.messages -= 1;
+    },
+  };
+}
+
+/** Stands in for the PostgreSQL store, and forgets everything when the process ends. */
+export function createMemoryStore() {
+  const tables = { accounts: new Map(), codes: new Map(), sessions: new Map(), usage: new Map() };
+  return {
+    auth: createAuthStore(tables),
+    account: createAccountStore(tables),
+    coach: createCoachStore(tables),
+    async ping() {},
+  };
+}
