@@ -57,6 +57,6 @@ async function start() {
 try {
   await start();
 } catch (error) {
-  console.error(`The API could not start: ${error.message || error.code}`);
+  console.error(`The API could not start: ${error.message}`);
   process.exit(1);
 }

@@ -10,7 +10,7 @@ const GENERAL = list`
 
 // The endings from which medicine builds its names catch conditions that no list holds.
 const ENDINGS = list`
-  \w+itis, \w+os[ie]s, \w+iasis, \w+emias?, \w+pathy, \w+algia, \w+somnias?, \w+pno?eas?,
+  \w+itis, \w+osis, \w+iasis, \w+emias?, \w+pathy, \w+algia, \w+somnias?, \w+pno?eas?,
   \w+penia, \w+plegia, \w+plasia, \w+trophy, \w+uria, \w+cardia, \w*phobias?, \w+lep(sy|tic)
 `;
 

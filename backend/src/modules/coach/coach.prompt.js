@@ -36,6 +36,13 @@ const describePaper = ({ id, title, year, design, summary }) => ({
   summary,
 });
 
+// A model's server reads markers such as <|im_start|> or [INST] as a new turn, even inside a
+// message. With their first character as a JSON escape they stay text.
+const quote = (words) =>
+  JSON.stringify(words)
+    .replaceAll("<", "\\u003c")
+    .replace(/\[(?=\/?[A-Z_]+\])/g, "\\u005b");
+
 /**
  * The system message holds only what the server wrote or has validated as numbers, dates and
  * labels. Free text stays in the user's turn, earlier coach replies too: the client supplies them.
@@ -48,7 +55,7 @@ export function buildMessages({ text, history, scores, chronotype, socialJetlagH
   ];
   return [
     { role: "system", content: system.join("\n\n") },
-    { role: "user", content: JSON.stringify({ history, question: text }) },
+    { role: "user", content: quote({ history, question: text }) },
   ];
 }
 

@@ -7,6 +7,9 @@ const MAX_QUESTION_LENGTH = 1000;
 export const MAX_ANSWER_LENGTH = 1600;
 const MAX_REPLY_LENGTH = withReferral("").length + MAX_ANSWER_LENGTH;
 
+// Control characters and halves of emoji show nothing, and take 6 bytes each in JSON.
+const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
+
 const score = z.int().min(0).max(100).nullable();
 
 const dailyScore = z.object({
@@ -35,6 +38,7 @@ export const messageBody = z.object({
 export const modelAnswer = z.object({
   text: z
     .string()
+    .overwrite((text) => text.replace(UNPRINTABLE, ""))
     .trim()
     .min(1)
     // zod's own max() counts code points.
