@@ -1,0 +1,5 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+export default {
+  open: (name) => openDatabaseAsync(name),
+};

@@ -1,0 +1,44 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { Platform } from "react-native";
+import { clockOf, dateOf, wallTimeOf } from "../rules/time";
+
+// The pickers run in UTC, which has no clock changes, so what the user sets is what comes back.
+const ZONE = "UTC";
+const ANY_DATE = "2020-01-15";
+const NOON = 12 * 60;
+
+const toDate = (mode, value) =>
+  new Date(`${mode === "date" ? wallTimeOf(value, NOON) : wallTimeOf(ANY_DATE, value)}Z`);
+
+const fromDate = (mode, date) =>
+  mode === "date" ? dateOf(date.toISOString()) : Math.floor(clockOf(date.toISOString()));
+
+function open({ mode, value, uses24Hours }) {
+  return new Promise((resolve, reject) => {
+    DateTimePickerAndroid.open({
+      mode,
+      value: toDate(mode, value),
+      timeZoneName: ZONE,
+      is24Hour: uses24Hours,
+      onValueChange: (event, date) => resolve(fromDate(mode, date)),
+      onDismiss: () => resolve(null),
+      onError: reject,
+    });
+  });
+}
+
+function Wheel({ label, mode, value, onChange }) {
+  return (
+    <DateTimePicker
+      accessibilityLabel={label}
+      display="spinner"
+      mode={mode}
+      value={toDate(mode, value)}
+      timeZoneName={ZONE}
+      onValueChange={(event, date) => onChange(fromDate(mode, date))}
+    />
+  );
+}
+
+// Android brings its own dialog. iOS brings only the wheel, which the app puts in a dialog.
+export default Platform.OS === "android" ? { open } : { Wheel };

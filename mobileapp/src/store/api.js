@@ -1,0 +1,27 @@
+import { createApi } from "@reduxjs/toolkit/query/react";
+import Refusal from "../services/Refusal";
+import ClosedError from "../storage/ClosedError";
+
+/**
+ * An endpoint's `query` returns a function of the open account, which runs here. Its error is
+ * `{ refusal }`, a message for the form to show, or `{ isFault }`.
+ */
+async function runOnAccount(job, { extra: account }) {
+  try {
+    return { data: (await job(account)) ?? null };
+  } catch (error) {
+    if (error instanceof Refusal) return { error: { refusal: error.message } };
+    if (error instanceof ClosedError) return { error: { isFault: false } };
+    account.device.reportError(error);
+    return { error: { isFault: true } };
+  }
+}
+
+// RTK Query holds back every invalidation while any endpoint is running. So endpoints do quick
+// local work only, and a long job (a sync, an import, the coach) is a thunk that invalidates tags.
+export const api = createApi({
+  baseQuery: runOnAccount,
+  tagTypes: ["User", "Sleep", "Meals", "Steps", "Weight", "Scores", "Sync", "Habits", "Coach"],
+  keepUnusedDataFor: 0,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,25 @@
+import { configureStore, isRejectedWithValue } from "@reduxjs/toolkit";
+import { api } from "./api";
+
+const isFailedWrite = (action) =>
+  isRejectedWithValue(action) && action.meta.arg?.type === "mutation" && action.payload.isFault;
+
+/** The store of one open account. `onFailedWrite` runs whenever a mutation meets a fault. */
+export function createStore(account, onFailedWrite) {
+  const watchWrites = () => (next) => (action) => {
+    if (isFailedWrite(action)) onFailedWrite();
+    return next(action);
+  };
+
+  return configureStore({
+    reducer: { [api.reducerPath]: api.reducer },
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: account },
+        // Both walk every cached row on each action, and no reducer here is written by hand.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware, watchWrites),
+    enhancers: (defaults) => defaults({ autoBatch: false }),
+  });
+}
