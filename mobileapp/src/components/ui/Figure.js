@@ -1,0 +1,12 @@
+import Spread from "./Spread";
+import Text from "./Text";
+
+/** A named value on one line, which a screen reader reads as one. */
+export default function Figure({ label, value }) {
+  return (
+    <Spread accessible aria-label={`${label}: ${value}`}>
+      <Text color="soft">{label}</Text>
+      <Text variant="strong">{value}</Text>
+    </Spread>
+  );
+}

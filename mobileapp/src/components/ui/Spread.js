@@ -1,0 +1,18 @@
+import { View } from "react-native";
+import useStyles from "../../hooks/useStyles";
+
+/** Puts its children at either end of a line, or on two lines when large text needs the room. */
+export default function Spread({ style, ...props }) {
+  const styles = useStyles(stylesFor);
+  return <View style={[styles.line, style]} {...props} />;
+}
+
+const stylesFor = ({ space }) => ({
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.medium,
+  },
+});
