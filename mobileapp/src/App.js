@@ -1,0 +1,27 @@
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import Toasts from "./components/ui/Toasts";
+import { FONT_FILES } from "./constants/fonts";
+import { DeviceContext } from "./context/DeviceContext";
+import { PresentProvider } from "./context/PresentContext";
+import { SessionProvider } from "./context/SessionContext";
+import Root from "./navigation/Root";
+
+export default function App({ device }) {
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  return (
+    <DeviceContext value={device}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <PresentProvider>
+            <SessionProvider>{(areFontsLoaded || fontError) && <Root />}</SessionProvider>
+          </PresentProvider>
+          <Toasts />
+          <StatusBar style="auto" />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </DeviceContext>
+  );
+}

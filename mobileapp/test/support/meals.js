@@ -1,0 +1,10 @@
+/** Stores a manual meal at each of these times. */
+export const storeMeals = (account, times) =>
+  account.database.transaction(async (transaction) => {
+    for (const takenAt of times) {
+      await transaction.run(
+        "INSERT INTO meals (id, takenAt, timeSource, createdAt) VALUES (?1, ?2, 'manual', ?2)",
+        [account.device.newId(), takenAt],
+      );
+    }
+  });

@@ -1,0 +1,47 @@
+import { cleanupAsync, renderAsync, screen } from "@testing-library/react-native";
+import App from "../../src/App";
+import { createSession } from "../../src/services/session";
+import { updateUser } from "../../src/storage/users";
+import { afterwards } from "./cleanUp";
+import { createTestDevice } from "./testDevice";
+import { startTestServer } from "./testServer";
+
+export const EMAIL = "ada@example.com";
+
+/** A new phone and its server. `launch` starts the app, or kills it and starts it again. */
+export async function setUpPhone(clockSettings) {
+  const device = createTestDevice(clockSettings);
+  const server = await startTestServer(device.clock);
+  device.http.defaults.baseURL = server.url;
+  afterwards(cleanupAsync);
+
+  return {
+    device,
+    server,
+    rows: (sql, values) => device.databases.connection.getAllAsync(sql, values),
+    async launch() {
+      await cleanupAsync();
+      await renderAsync(<App device={device} />);
+    },
+  };
+}
+
+async function signInBeforehand({ device, server }, seed) {
+  let account;
+  const session = createSession(device, (state) => ({ account } = state));
+  await session.requestCode(EMAIL);
+  await session.signIn(EMAIL, server.lastCodeFor(EMAIL));
+  const longAgo = "2026-01-01T09:00:00+00:00";
+  await updateUser(account.database, { disclaimerAcceptedAt: longAgo, onboardedAt: longAgo });
+  await seed?.(account);
+  await session.close();
+}
+
+/** Opens the app on Home, signed in and past onboarding. `seed(account)` runs before the launch. */
+export async function startApp({ seed, ...clockSettings } = {}) {
+  const phone = await setUpPhone(clockSettings);
+  await signInBeforehand(phone, seed);
+  await phone.launch();
+  await screen.findByRole("tab", { name: "Home" });
+  return phone;
+}

@@ -1,0 +1,10 @@
+/** Stands in for AsyncStorage and for the secure store. */
+export function createTestKeyValues() {
+  const values = new Map();
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
