@@ -75,7 +75,7 @@ const appImports = [
 const timeZoneImports = [{ group: ["date-fns-tz"], message: "Use rules/timeZone.js." }];
 
 module.exports = defineConfig([
-  globalIgnores(["**/dist", "**/.expo", "mobileapp/android", "mobileapp/ios"]),
+  globalIgnores(["**/dist", "**/.expo", "*/android", "*/ios"]),
   js.configs.recommended,
   expo,
   {
