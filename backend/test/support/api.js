@@ -68,7 +68,7 @@ export async function startCoach(context, replies, { key, ...options } = {}) {
   return { ask: (changes) => api.ask(token, changes), modelServer, clock: api.clock, log: api.log };
 }
 
-/** Defines the same tests on PostgreSQL and on its stand-in. `onStore()` gives startApi's options. */
+/** Defines the same tests on PostgreSQL and its stand-in. `onStore()` gives startApi's options. */
 export function describeOnEachStore(subject, defineTests) {
   describe(`${subject}, on PostgreSQL`, () => {
     const database = setUpDatabase();

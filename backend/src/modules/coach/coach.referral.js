@@ -9,14 +9,14 @@ const condition = anyWholeWord(CONDITIONS, "i");
 const abbreviation = anyWholeWord(ABBREVIATIONS);
 const lookalikes = anyWholeWord(EVERYDAY_LOOKALIKES, "gi");
 
-/** Drops accents and turns hyphens and emphasis marks into spaces, so a pattern needs one spelling. */
+/** Drops accents, hyphens and emphasis marks, so that a pattern needs only one spelling. */
 const toPlainWords = (text) =>
   text
     .normalize("NFKD")
     .replace(/\p{M}/gu, "")
     .replace(/[\s\p{Pd}_*]+/gu, " ");
 
-/** Whether the text names a medical condition. It errs towards yes: a spare referral does no harm. */
+/** Whether the text names a medical condition. It errs towards yes, which does no harm. */
 export function suggestsDiagnosis(text) {
   const words = toPlainWords(text).replace(lookalikes, "");
   return condition.test(words) || abbreviation.test(words);

@@ -2,7 +2,7 @@ import { Router } from "express";
 import { readBody } from "../../middleware/readBody.js";
 import { messageBody } from "./coach.validation.js";
 
-/** Aborts when time is up or the phone hangs up, since a reply that nobody gets must cost nothing. */
+/** Aborts when time is up or the phone hangs up: a reply that nobody gets must cost nothing. */
 function deadlineFor(response, timeoutMs) {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
