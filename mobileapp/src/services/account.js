@@ -1,4 +1,5 @@
 import { openDatabase } from "../storage/database";
+import { createQueue } from "../storage/queue";
 import { openSettings } from "../storage/settings";
 import { insertUserOnce } from "../storage/users";
 import { presentTime } from "./present";
@@ -11,6 +12,7 @@ import { callServer } from "./server";
 export async function openAccount(device, { token, user }, onTokenRefused) {
   const database = await openDatabase(device.databases, user.id);
   const settings = openSettings(device.settings, user.id);
+  const reminderQueue = createQueue();
   let closing = null;
 
   const account = {
@@ -19,6 +21,9 @@ export async function openAccount(device, { token, user }, onTokenRefused) {
     database,
     settings,
     isOpen: () => closing === null,
+
+    scheduleReminders: (reminders) =>
+      reminderQueue.inTurn(() => device.reminders.replaceAll(reminders)),
 
     async callServer(request) {
       try {
@@ -30,7 +35,7 @@ export async function openAccount(device, { token, user }, onTokenRefused) {
     },
 
     close() {
-      closing ??= Promise.all([database.close(), settings.close()]);
+      closing ??= Promise.all([database.close(), settings.close(), reminderQueue.close()]);
       return closing;
     },
   };

@@ -27,6 +27,7 @@ export function createSession(device, onChange) {
     await clearLogin(device);
     onChange({ status: "signedOut" });
     await leaving?.close();
+    await device.reminders.removeAll();
   }
 
   return {

@@ -1,1 +1,18 @@
-export default `SELECT 1;`;
+export default `
+  -- days is a JSON list of weekdays, where 0 is Sunday.
+  CREATE TABLE habits (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    days TEXT NOT NULL,
+    reminderTime TEXT,
+    archived INTEGER NOT NULL DEFAULT 0,
+    createdAt TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE habitChecks (
+    id TEXT PRIMARY KEY,
+    habitId TEXT NOT NULL REFERENCES habits ON DELETE CASCADE,
+    date TEXT NOT NULL,
+    UNIQUE (habitId, date)
+  ) STRICT;
+`;

@@ -1,0 +1,60 @@
+import { useState } from "react";
+import { shallowEqual } from "react-redux";
+import Button from "../../components/ui/Button";
+import Field from "../../components/ui/Field";
+import Page from "../../components/ui/Page";
+import ProblemText from "../../components/ui/ProblemText";
+import TextField from "../../components/ui/TextField";
+import WeekdayPicker from "../../components/ui/WeekdayPicker";
+import useLeaveGuard from "../../hooks/useLeaveGuard";
+import { EVERY_DAY, daysProblem, nameProblem } from "../../rules/habits";
+import { useSaveHabitMutation } from "../../store/habits";
+import ReminderFields from "./ReminderFields";
+
+const NEW_HABIT = { name: "", days: EVERY_DAY, reminderTime: null };
+
+export default function HabitSheet({ route }) {
+  const habit = route.params?.habit ?? NEW_HABIT;
+  const [saveHabit, { isLoading, isSuccess, error }] = useSaveHabitMutation();
+  const [name, setName] = useState(habit.name);
+  const [days, setDays] = useState(habit.days);
+  const [reminderTime, setReminderTime] = useState(habit.reminderTime);
+  const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  const leave = useLeaveGuard(
+    name !== habit.name || !shallowEqual(days, habit.days) || reminderTime !== habit.reminderTime,
+  );
+
+  async function save() {
+    setHasTriedToSave(true);
+    if (nameProblem(name) || daysProblem(days)) return;
+    const result = await saveHabit({ id: habit.id, name, days, reminderTime });
+    if (!result.error) leave();
+  }
+
+  return (
+    <Page
+      kind="sheet"
+      title={habit.id ? "Edit habit" : "New habit"}
+      footer={
+        <>
+          <ProblemText>{error?.refusal}</ProblemText>
+          <Button label="Save habit" busy={isLoading || isSuccess} onPress={save} />
+        </>
+      }
+    >
+      <TextField
+        label="Name"
+        placeholder="Morning daylight"
+        value={name}
+        onChangeText={setName}
+        problem={hasTriedToSave ? nameProblem(name) : null}
+        autoFocus={!habit.id}
+        enterKeyHint="done"
+      />
+      <Field label="Days" problem={hasTriedToSave ? daysProblem(days) : null}>
+        <WeekdayPicker value={days} onChange={setDays} />
+      </Field>
+      <ReminderFields time={reminderTime} onChange={setReminderTime} />
+    </Page>
+  );
+}
