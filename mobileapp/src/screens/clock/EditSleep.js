@@ -1,0 +1,47 @@
+import Trash from "lucide-react-native/icons/trash";
+import Button from "../../components/ui/Button";
+import Page from "../../components/ui/Page";
+import ProblemText from "../../components/ui/ProblemText";
+import useConfirm from "../../hooks/useConfirm";
+import useLeaveGuard from "../../hooks/useLeaveGuard";
+import { useDeleteSleepMutation } from "../../store/clock";
+import SleepFields from "./SleepFields";
+import useSleepForm from "./useSleepForm";
+
+export default function EditSleep({ original }) {
+  const form = useSleepForm({ original });
+  const leave = useLeaveGuard(form.hasEdits);
+  const confirm = useConfirm();
+  const [deleteSleep] = useDeleteSleepMutation();
+  const isManual = original.source === "manual";
+
+  async function save() {
+    if (!form.hasEdits || (await form.save())) leave();
+  }
+
+  async function askToDelete() {
+    const agreed = await confirm({
+      title: "Delete this sleep?",
+      message: "If it replaced a night from your health data, that night comes back.",
+      action: "Delete",
+      destroys: true,
+    });
+    if (!agreed) return;
+    const { error } = await deleteSleep(original.id);
+    if (!error) leave();
+  }
+
+  const footer = (
+    <>
+      <ProblemText>{form.problem}</ProblemText>
+      <Button label="Save" disabled={!form.canSave} onPress={save} />
+    </>
+  );
+
+  return (
+    <Page kind="sheet" title={isManual ? "Edit sleep" : "Correct the times"} footer={footer}>
+      <SleepFields form={form} />
+      {isManual && <Button kind="danger" icon={Trash} label="Delete sleep" onPress={askToDelete} />}
+    </Page>
+  );
+}

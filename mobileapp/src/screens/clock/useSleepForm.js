@@ -1,0 +1,43 @@
+import { useState } from "react";
+import { usePresent } from "../../context/PresentContext";
+import { entryOf, sessionOf } from "../../rules/sleepEntry";
+import { useDayQuery, useSaveSleepMutation } from "../../store/clock";
+
+/**
+ * The sleep form's values, for a new night (`suggestion`) or a stored one (`original`). Whatever
+ * the user has not set follows the rest: the kind of day follows the date, and a new night's times
+ * follow the kind of day.
+ */
+export default function useSleepForm({ suggestion, original }) {
+  const { timeZone } = usePresent();
+  const [edits, setEdits] = useState({});
+  const [saveSleep, saving] = useSaveSleepMutation();
+
+  const stored = original && entryOf(original);
+  const date = edits.date ?? stored?.date ?? suggestion.date;
+  const { currentData: day } = useDayQuery(date);
+  const isDayOff = edits.isDayOff ?? day?.isDayOff;
+  const times = stored ?? (isDayOff ? suggestion.dayOffTimes : suggestion.workdayTimes);
+  const entry = { ...times, ...edits, date, isDayOff };
+  const session = sessionOf(entry, timeZone, original);
+
+  // A health session stays as it is: the user's own session hides it.
+  const id = original?.source === "manual" ? original.id : undefined;
+
+  return {
+    entry,
+    session,
+    otherNight: saving.isUninitialized && day?.night?.id !== id ? day?.night : null,
+    hasEdits: Object.keys(edits).length > 0,
+    canSave: Boolean(day) && !saving.isLoading && !saving.isSuccess,
+    problem: saving.error?.refusal,
+    edit(changes) {
+      saving.reset();
+      setEdits({ ...edits, ...changes });
+    },
+    async save() {
+      const { error } = await saveSleep({ id, ...session, isDayOff });
+      return !error;
+    },
+  };
+}
