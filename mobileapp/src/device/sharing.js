@@ -1,1 +1,21 @@
-export default {};
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+// A file stays here after it is shared, because on Android the other app may read it later.
+const exportsFolder = () => new Directory(Paths.cache, "exports");
+
+export default {
+  async createFile(name) {
+    const file = new File(exportsFolder(), name);
+    file.create({ intermediates: true });
+    return {
+      append: async (text) => file.write(text, { append: true }),
+      share: () => shareAsync(file.uri, { mimeType: "application/json" }),
+    };
+  },
+
+  async removeAll() {
+    const folder = exportsFolder();
+    if (folder.exists) folder.delete();
+  },
+};

@@ -1,7 +1,6 @@
 import { datesEnding, daysBetween, weekdayOf } from "./dates";
-import { WEEKDAY_NAMES, WEEK_FROM_MONDAY } from "./format";
+import { WEEK_FROM_MONDAY } from "./format";
 
-export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 export const GRID_WEEKS = 12;
 export const DAYS_TO_CATCH_UP = 6;
 
@@ -18,8 +17,6 @@ export function nameProblem(name) {
 
 export const daysProblem = (days) => (days.length === 0 ? "Choose at least one day" : null);
 
-export const isDaily = (days) => days.length === EVERY_DAY.length;
-
 export const isDueOn = (habit, date) => habit.days.includes(weekdayOf(date));
 
 export function canCheck(habit, date, today) {
@@ -31,14 +28,4 @@ export function canCheck(habit, date, today) {
 export function gridDates(today) {
   const daysLeftThisWeek = 6 - WEEK_FROM_MONDAY.indexOf(weekdayOf(today));
   return datesEnding(today, GRID_WEEKS * 7 - daysLeftThisWeek);
-}
-
-/** "Every day", "Mon to Fri" or "Mon, Wed, Fri". */
-export function formatWeekdays(days) {
-  if (isDaily(days)) return "Every day";
-  const ordered = WEEK_FROM_MONDAY.filter((day) => days.includes(day));
-  const names = ordered.map((day) => WEEKDAY_NAMES[day].slice(0, 3));
-  const span = WEEK_FROM_MONDAY.indexOf(ordered.at(-1)) - WEEK_FROM_MONDAY.indexOf(ordered[0]) + 1;
-  const isRange = days.length > 2 && days.length === span;
-  return isRange ? `${names[0]} to ${names.at(-1)}` : names.join(", ");
 }

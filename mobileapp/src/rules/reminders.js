@@ -1,4 +1,4 @@
-import { isDaily } from "./habits";
+import { isDaily } from "./weekdays";
 
 // iOS keeps this many notifications waiting, and drops any more without a word.
 export const MOST_REMINDERS = 64;

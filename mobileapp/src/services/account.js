@@ -17,6 +17,7 @@ export async function openAccount(device, { token, user }, onTokenRefused) {
 
   const account = {
     id: user.id,
+    email: user.email,
     device,
     database,
     settings,

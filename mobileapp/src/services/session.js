@@ -1,33 +1,52 @@
+import { phoneDeletionNote, serverDeletionNote } from "../storage/deletionNotes";
 import { clearLogin, readLogin, writeLogin } from "../storage/login";
 import { openAccount } from "./account";
+import { finishDeletion, removeTraces, settleServerDeletion } from "./deletion";
 import { callServer } from "./server";
 
 /**
  * Who is signed in. `onChange` gets `{ status }`, which is "signedOut", "signedIn" (with the open
- * `account`) or "unreadable" when the account's data could not be opened.
+ * `account`) or "unreadable" when storage failed. With that comes `isHalfDeleted` if it failed
+ * during a deletion, which has to finish before anyone signs in.
  */
 export function createSession(device, onChange) {
   let account = null;
 
-  async function restore() {
+  async function resume() {
     try {
       const login = await readLogin(device);
-      account = login && (await openAccount(device, login, end));
-      onChange(account ? { status: "signedIn", account } : { status: "signedOut" });
+      if (login) account = await openAccount(device, login, end);
+      else await removeTraces(device).catch(device.reportError);
+      return account ? { status: "signedIn", account } : { status: "signedOut" };
     } catch (error) {
       device.reportError(error);
-      onChange({ status: "unreadable" });
+      return { status: "unreadable" };
     }
+  }
+
+  /** Makes the session what storage says it is. Runs at launch and after every change. */
+  async function restore() {
+    await account?.close().catch(device.reportError);
+    account = null;
+    try {
+      await finishDeletion(device);
+    } catch (error) {
+      device.reportError(error);
+      onChange({ status: "unreadable", isHalfDeleted: true });
+      return;
+    }
+    onChange(await resume());
   }
 
   /** Forgets the login and leaves the account's data on the phone. */
   async function end() {
-    const leaving = account;
-    account = null;
     await clearLogin(device);
-    onChange({ status: "signedOut" });
-    await leaving?.close();
-    await device.reminders.removeAll();
+    await restore();
+  }
+
+  // Leaving works offline. The token goes from the phone whether or not this arrives.
+  function revokeToken() {
+    account?.callServer({ url: "/auth/sign-out" }).catch(() => {});
   }
 
   return {
@@ -37,15 +56,32 @@ export function createSession(device, onChange) {
 
     async signIn(email, code) {
       const login = await callServer(device.http, { url: "/auth/verify", data: { email, code } });
+      await settleServerDeletion(device, login.user);
       await writeLogin(device, login);
       await restore();
     },
 
     async signOut() {
+      await clearLogin(device);
+      revokeToken();
+      await restore();
+    },
+
+    async deleteData() {
+      await phoneDeletionNote(device).write(account.id);
+      revokeToken();
+      await restore();
+    },
+
+    /** Throws a ServerError, and deletes nothing here, unless the server confirms. */
+    async deleteAccount() {
       const leaving = account;
-      await end();
-      // Signing out works offline. The token is gone from the phone whether or not this arrives.
-      leaving?.callServer({ url: "/auth/sign-out" }).catch(() => {});
+      const serverNote = serverDeletionNote(device, leaving.email);
+      await serverNote.write(leaving.id);
+      await leaving.callServer({ method: "delete", url: "/account" });
+      await phoneDeletionNote(device).write(leaving.id);
+      await serverNote.clear();
+      await restore();
     },
 
     close: () => account?.close(),

@@ -1,8 +1,10 @@
 import { createQueue } from "./queue";
 
+const keyOf = (accountId) => `account.${accountId}`;
+
 /** An account's small settings: one JSON object in the phone's key-value store. */
 export function openSettings(keyValues, accountId) {
-  const key = `account.${accountId}`;
+  const key = keyOf(accountId);
   const queue = createQueue();
   const read = async () => JSON.parse(await keyValues.getItem(key)) ?? {};
 
@@ -15,3 +17,5 @@ export function openSettings(keyValues, accountId) {
     close: queue.close,
   };
 }
+
+export const removeSettings = (keyValues, accountId) => keyValues.removeItem(keyOf(accountId));

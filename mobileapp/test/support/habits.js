@@ -1,4 +1,4 @@
-import { EVERY_DAY } from "../../src/rules/habits";
+import { EVERY_DAY } from "../../src/rules/weekdays";
 import { saveHabit } from "../../src/services/habits";
 import { insertCheck } from "../../src/storage/habitChecks";
 

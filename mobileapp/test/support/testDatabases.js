@@ -1,5 +1,5 @@
 import { Database } from "node-sqlite3-wasm";
-import { mkdirSync } from "node:fs";
+import { mkdirSync, readdirSync, rmSync } from "node:fs";
 import path from "node:path";
 
 /** The part of an expo-sqlite connection that the app uses, on real SQLite. */
@@ -26,6 +26,10 @@ export function createTestDatabases(folder) {
     async open(name) {
       databases.connection = connect(path.join(folder, name));
       return databases.connection;
+    },
+    async remove(name) {
+      const files = readdirSync(folder).filter((file) => file.startsWith(name));
+      files.forEach((file) => rmSync(path.join(folder, file)));
     },
   };
   return databases;

@@ -5,7 +5,7 @@ import Loaded from "../../components/ui/Loaded";
 import MessageCard from "../../components/ui/MessageCard";
 import Page from "../../components/ui/Page";
 import RowGroup from "../../components/ui/RowGroup";
-import { formatWeekdays } from "../../rules/habits";
+import { formatWeekdays } from "../../rules/weekdays";
 import { useArchivedHabitsQuery } from "../../store/habits";
 
 export default function ArchiveScreen({ navigation }) {

@@ -8,7 +8,7 @@ import Text from "../../components/ui/Text";
 import TouchTarget from "../../components/ui/TouchTarget";
 import { useDevice } from "../../context/DeviceContext";
 import useStyles from "../../hooks/useStyles";
-import { formatWeekdays } from "../../rules/habits";
+import { formatWeekdays } from "../../rules/weekdays";
 import useHabitActions from "./useHabitActions";
 
 export default function HabitCard({ habit }) {

@@ -12,7 +12,7 @@ import Text from "../../components/ui/Text";
 import { usePresent } from "../../context/PresentContext";
 import useTimeFormat from "../../hooks/useTimeFormat";
 import { countOf } from "../../rules/format";
-import { formatWeekdays } from "../../rules/habits";
+import { formatWeekdays } from "../../rules/weekdays";
 import { textToClock } from "../../rules/time";
 import { useHabitQuery } from "../../store/habits";
 import HabitGrid from "./HabitGrid";

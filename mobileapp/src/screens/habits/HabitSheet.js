@@ -7,7 +7,8 @@ import ProblemText from "../../components/ui/ProblemText";
 import TextField from "../../components/ui/TextField";
 import WeekdayPicker from "../../components/ui/WeekdayPicker";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
-import { EVERY_DAY, daysProblem, nameProblem } from "../../rules/habits";
+import { daysProblem, nameProblem } from "../../rules/habits";
+import { EVERY_DAY } from "../../rules/weekdays";
 import { useSaveHabitMutation } from "../../store/habits";
 import ReminderFields from "./ReminderFields";
 

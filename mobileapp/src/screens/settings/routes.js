@@ -1,1 +1,4 @@
-export default { pages: {}, sheets: {} };
+import DaysOffSheet from "./DaysOffSheet";
+import SettingsScreen from "./SettingsScreen";
+
+export default { pages: { Settings: SettingsScreen }, sheets: { DaysOff: DaysOffSheet } };

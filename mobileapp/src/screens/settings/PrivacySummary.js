@@ -1,0 +1,25 @@
+import Server from "lucide-react-native/icons/server";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import ListRow from "../../components/ui/ListRow";
+import RowGroup from "../../components/ui/RowGroup";
+
+export default function PrivacySummary() {
+  return (
+    <RowGroup>
+      <ListRow
+        icon={Smartphone}
+        title="What stays on this phone"
+        detail="Your sleep, meals, photos, health data, habits and chat history. Our server has no copy."
+      />
+      <ListRow
+        icon={Server}
+        title="What our server gets"
+        detail={
+          "It keeps your email, your sign-ins and a daily count of coach messages. A question to " +
+          "the coach takes your last 10 messages, 14 days of scores, chronotype and social jetlag " +
+          "with it. The server passes those to an AI model and does not store them."
+        }
+      />
+    </RowGroup>
+  );
+}
