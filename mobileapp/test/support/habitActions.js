@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-import { openTab } from "./actions";
+import { openTab, tap } from "./actions";
 import { startApp } from "./startApp";
 import { storeHabit } from "./habits";
 
@@ -15,7 +15,9 @@ export async function startOnHabits(...habits) {
   return phone;
 }
 
-export async function holdHabit(name) {
+/** Long-presses a habit's card and takes this choice from its menu. */
+export async function holdHabit(name, choice) {
   await screen.findByRole("button", { name: new RegExp(name) });
   await act(async () => fireGestureHandler(getByGestureTestId(`hold ${name}`)));
+  await tap(choice);
 }

@@ -46,7 +46,7 @@ function adviceFor(error) {
 /** `perform(name)` asks first where that is due. `running` names the action under way, if any. */
 export default function useAccountActions() {
   const { signOut, deleteData, deleteAccount } = useSession();
-  const { reportError } = useDevice();
+  const device = useDevice();
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const [running, setRunning] = useState(null);
@@ -58,7 +58,7 @@ export default function useAccountActions() {
     try {
       await jobs[name]();
     } catch (error) {
-      if (!(error instanceof ServerError)) reportError(error);
+      if (!(error instanceof ServerError)) device.reportError(error);
       toastProblem(FAILURES[name], adviceFor(error));
     }
     setRunning(null);
