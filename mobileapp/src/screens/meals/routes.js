@@ -1,1 +1,3 @@
-export default { pages: {}, sheets: {} };
+import MealSheet from "./MealSheet";
+
+export default { pages: {}, sheets: { Meal: MealSheet } };

@@ -1,0 +1,41 @@
+import Pair from "../../components/ui/Pair";
+import PickerField from "../../components/ui/PickerField";
+import Text from "../../components/ui/Text";
+import { usePresent } from "../../context/PresentContext";
+import { clockOf, dateOf, wallTimeOf } from "../../rules/time";
+import { editedTime } from "../../rules/timeZone";
+import { joinNotes, zoneNote } from "./notes";
+
+export default function MealTimeFields({ meal, value, onChange }) {
+  const { timeZone } = usePresent();
+  const date = dateOf(value);
+  const clock = Math.floor(clockOf(value));
+  const isFromPhoto = meal.timeSource === "exif" && value === meal.takenAt;
+  const notes = joinNotes(isFromPhoto && "From the photo", zoneNote(value, timeZone));
+
+  const moveTo = (wallTime) => onChange(editedTime(meal.takenAt, wallTime, timeZone));
+
+  return (
+    <>
+      <Pair>
+        <PickerField
+          label="Date"
+          mode="date"
+          value={date}
+          onChange={(picked) => moveTo(wallTimeOf(picked, clock))}
+        />
+        <PickerField
+          label="Time"
+          mode="time"
+          value={clock}
+          onChange={(picked) => moveTo(wallTimeOf(date, picked))}
+        />
+      </Pair>
+      {notes && (
+        <Text variant="caption" color="quiet">
+          {notes}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+import { formatOffset } from "../../rules/format";
+import { offsetOf } from "../../rules/time";
+import { isFromAnotherZone } from "../../rules/timeZone";
+
+/** "Local time, UTC+9" for a time from another zone than the phone's, else null. */
+export const zoneNote = (time, timeZone) =>
+  isFromAnotherZone(time, timeZone) ? `Local time, ${formatOffset(offsetOf(time))}` : null;
+
+/** One line of those notes that apply, or null if none does. */
+export const joinNotes = (...notes) => notes.filter(Boolean).join(" · ") || null;
