@@ -2,15 +2,15 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import reminders from "../../src/device/reminders";
 
-// The Jest preset passes for Expo Go, where the library warns on import.
-jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 jest.mock("expo-notifications", () => ({
-  ...jest.requireActual("expo-notifications"),
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DAILY: "daily", WEEKLY: "weekly" },
   cancelAllScheduledNotificationsAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 beforeEach(() => jest.clearAllMocks());

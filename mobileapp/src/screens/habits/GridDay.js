@@ -29,14 +29,14 @@ export default function GridDay({ date, marking, onPress }) {
     </View>
   );
 
-  if (!canCheck) return square;
+  if (!canCheck) return <View style={styles.cell}>{square}</View>;
   return (
     <TouchTarget
       role="checkbox"
       aria-label={formatDate(marking.date, "long")}
       aria-checked={isChecked}
       onPress={() => onPress(date)}
-      style={styles.target}
+      style={styles.cell}
     >
       {square}
     </TouchTarget>
@@ -46,11 +46,9 @@ export default function GridDay({ date, marking, onPress }) {
 const GAP = 2;
 
 const stylesFor = ({ colors, size }) => ({
-  target: { alignSelf: "stretch" },
+  cell: { flexGrow: 1, alignSelf: "stretch", justifyContent: "center" },
   square: {
     minHeight: 24,
-    flexGrow: 1,
-    alignSelf: "stretch",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

@@ -27,14 +27,16 @@ export default function HabitCard({ habit }) {
 
   return (
     <Card style={styles.card}>
+      <HabitCheckbox habit={habit} style={styles.checkbox} />
       <GestureDetector gesture={longPress}>
-        <View collapsable={false} style={styles.row}>
-          <HabitCheckbox habit={habit} style={styles.checkbox} />
+        <View collapsable={false} style={styles.fill}>
           <TouchTarget
             onPress={() => navigation.navigate("HabitDetail", { id: habit.id })}
+            // With a handler here, letting go of a long press is not also a tap.
+            onLongPress={() => {}}
             style={styles.summary}
           >
-            <View style={styles.words}>
+            <View style={styles.fill}>
               <Text variant="strong">{habit.name}</Text>
               <Text variant="caption" color="quiet">
                 {`${formatWeekdays(habit.days)} · best\u00a0${habit.streaks.best}`}
@@ -49,16 +51,14 @@ export default function HabitCard({ habit }) {
 }
 
 const stylesFor = ({ space }) => ({
-  card: { padding: 0 },
-  row: { flexDirection: "row" },
+  card: { flexDirection: "row", gap: 0, padding: 0 },
   checkbox: { paddingLeft: space.large, paddingRight: space.medium },
   summary: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: space.medium,
     paddingVertical: space.large,
     paddingRight: space.large,
   },
-  words: { flex: 1 },
+  fill: { flex: 1 },
 });
