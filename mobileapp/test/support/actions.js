@@ -1,8 +1,10 @@
 // What a user does. Each waits for its control to appear.
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
 
 async function press(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  // fireEventAsync would wait for the handler, which may itself be waiting for a dialog's answer.
+  await act(async () => void fireEvent.press(control));
 }
 
 export const tap = (name) => press("button", name);
