@@ -13,7 +13,7 @@ export const choose = (name) => press("radio", name);
 export const openTab = (name) => press("tab", name);
 
 export async function flip(name) {
-  const control = await screen.findByRole("switch", { name });
+  const control = await screen.findByLabelText(name);
   const isOn = control.props.value ?? control.props.on;
   await fireEventAsync(control, "valueChange", !isOn);
 }
