@@ -1,5 +1,4 @@
 import { addDays, datesEnding, weekdayOf } from "../../src/rules/dates";
-import { writeManualSleep } from "../../src/storage/sleepSessions";
 
 /** A manual session that ends on `date`: night("2027-03-14", "23:00", "07:00"). */
 export const night = (date, bedtime, wake, offset = "+00:00") => ({
@@ -16,7 +15,10 @@ export const nightsEnding = (last, count, { weekday, weekend = weekday }) =>
 
 export const storeSleep = (account, sessions) =>
   account.database.transaction(async (transaction) => {
-    for (const session of sessions) {
-      await writeManualSleep(transaction, { id: account.device.newId(), ...session });
+    for (const { start, end, source } of sessions) {
+      await transaction.run(
+        `INSERT INTO sleepSessions (id, start, "end", source) VALUES (?, ?, ?, ?)`,
+        [account.device.newId(), start, end, source ?? "manual"],
+      );
     }
   });

@@ -4,10 +4,12 @@ import Pair from "../../components/ui/Pair";
 import PickerField from "../../components/ui/PickerField";
 import Spread from "../../components/ui/Spread";
 import Text from "../../components/ui/Text";
+import { usePresent } from "../../context/PresentContext";
 import useTimeFormat from "../../hooks/useTimeFormat";
-import { formatDate, formatLength } from "../../rules/format";
+import { formatDate, formatLength, formatOffset } from "../../rules/format";
 import { SHORTEST_NIGHT_MINUTES, overlaps } from "../../rules/nights";
-import { dateOf, minutesBetween } from "../../rules/time";
+import { dateOf, minutesBetween, offsetOf } from "../../rules/time";
+import { isFromAnotherZone } from "../../rules/timeZone";
 import DayKindSwitch from "./DayKindSwitch";
 
 function SessionSummary({ session: { start, end } }) {
@@ -43,6 +45,9 @@ function OtherNightNotice({ night, session }) {
 }
 
 export default function SleepFields({ form: { entry, session, otherNight, edit } }) {
+  const { timeZone } = usePresent();
+  const zoneHint = (time) =>
+    isFromAnotherZone(time, timeZone) && `Local time, ${formatOffset(offsetOf(time))}`;
   return (
     <>
       <SessionSummary session={session} />
@@ -58,12 +63,14 @@ export default function SleepFields({ form: { entry, session, otherNight, edit }
           label="Fell asleep"
           mode="time"
           value={entry.bedtime}
+          hint={zoneHint(session.start)}
           onChange={(bedtime) => edit({ bedtime, wake: entry.wake })}
         />
         <PickerField
           label="Woke up"
           mode="time"
           value={entry.wake}
+          hint={zoneHint(session.end)}
           onChange={(wake) => edit({ bedtime: entry.bedtime, wake })}
         />
       </Pair>
