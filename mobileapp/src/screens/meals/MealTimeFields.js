@@ -6,6 +6,9 @@ import { clockOf, dateOf, wallTimeOf } from "../../rules/time";
 import { editedTime } from "../../rules/timeZone";
 import { joinNotes, zoneNote } from "./notes";
 
+// Points that a date with its year needs to stay on one line.
+const NARROWEST_FIELD = 154;
+
 export default function MealTimeFields({ meal, value, onChange }) {
   const { timeZone } = usePresent();
   const date = dateOf(value);
@@ -17,7 +20,7 @@ export default function MealTimeFields({ meal, value, onChange }) {
 
   return (
     <>
-      <Pair>
+      <Pair narrowest={NARROWEST_FIELD}>
         <PickerField
           label="Date"
           mode="date"

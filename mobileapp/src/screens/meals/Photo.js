@@ -23,6 +23,8 @@ export default function Photo({ uri, size, style, ...props }) {
       source={{ uri }}
       // The disk cache would hold one more copy, which deleting the photo would not reach.
       cachePolicy="memory"
+      // Without this, iOS decodes each of 50 originals at full size to draw its thumbnail.
+      enforceEarlyResizing={Boolean(size)}
       onError={() => setIsBroken(true)}
       style={frame}
       {...props}

@@ -1,3 +1,4 @@
 import MealSheet from "./MealSheet";
+import ImportSheet from "./import/ImportSheet";
 
-export default { pages: {}, sheets: { Meal: MealSheet } };
+export default { pages: {}, sheets: { Meal: MealSheet, Import: ImportSheet } };
