@@ -1,5 +1,6 @@
 import { configureStore, isRejectedWithValue } from "@reduxjs/toolkit";
 import { api } from "./api";
+import { outbox } from "./outbox";
 
 const isFailedWrite = (action) =>
   isRejectedWithValue(action) && action.meta.arg?.type === "mutation" && action.payload.isFault;
@@ -12,11 +13,11 @@ export function createStore(account, onFailedWrite) {
   };
 
   return configureStore({
-    reducer: { [api.reducerPath]: api.reducer },
+    reducer: { [api.reducerPath]: api.reducer, outbox: outbox.reducer },
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: account },
-        // Both walk every cached row on each action, and no reducer here is written by hand.
+        // Both walk every cached row on each action, which slows a development build.
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware, watchWrites),
