@@ -1,1 +1,3 @@
-export default { pages: {}, sheets: {} };
+import CitationSheet from "./CitationSheet";
+
+export default { pages: {}, sheets: { Citation: CitationSheet } };
