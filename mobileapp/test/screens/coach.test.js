@@ -1,10 +1,10 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { openTab, tap, typeInto } from "../support/actions";
 import { storeTurns } from "../support/chatMessages";
-import { askCoach, openCoach, shownMessages } from "../support/coach";
+import { askCoach, startOnCoach, shownMessages } from "../support/coach";
 import { startApp } from "../support/startApp";
 
-const openWithOneReply = () => openCoach({ seed: (account) => storeTurns(account, 1) });
+const openWithOneReply = () => startOnCoach({ seed: (account) => storeTurns(account, 1) });
 
 describe("before the first message", () => {
   async function askForTheFirstTime() {
@@ -41,39 +41,39 @@ describe("before the first message", () => {
 
 describe("asking", () => {
   test("a starter question is sent with one tap", async () => {
-    await openCoach();
+    await startOnCoach();
     await tap("How can I get up earlier?");
     expect(await screen.findByText("About How can I get up earlier?")).toBeOnTheScreen();
   });
 
   test("sending empties the box", async () => {
-    await openCoach();
+    await startOnCoach();
     await askCoach("naps");
     await screen.findByText("About naps");
     expect(screen.getByLabelText("Your question")).toHaveDisplayValue("");
   });
 
   test("blank text cannot be sent", async () => {
-    await openCoach();
+    await startOnCoach();
     await typeInto("Your question", " \n ");
     expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
   });
 
   test("a question of 1,000 characters is answered", async () => {
-    await openCoach();
+    await startOnCoach();
     await askCoach("z".repeat(1000));
     expect(await screen.findByText(`About ${"z".repeat(1000)}`)).toBeOnTheScreen();
   });
 
   test("a question of 1,001 characters is too long to send", async () => {
-    await openCoach();
+    await startOnCoach();
     await typeInto("Your question", "z".repeat(1001));
     expect(screen.getByText("Too long to send")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Send" })).toBeDisabled();
   });
 
   test("a question that cannot be stored stays in its box", async () => {
-    const { device } = await openCoach();
+    const { device } = await startOnCoach();
     device.reportError = () => {};
     await device.databases.connection.execAsync("PRAGMA query_only = ON");
     await askCoach("naps");
@@ -84,7 +84,7 @@ describe("asking", () => {
 
 describe("the thread", () => {
   test("it is still there after a restart", async () => {
-    const phone = await openCoach();
+    const phone = await startOnCoach();
     await askCoach("naps");
     await screen.findByText("About naps");
     await phone.launch();
@@ -94,7 +94,7 @@ describe("the thread", () => {
   });
 
   test("scrolling back loads older messages", async () => {
-    await openCoach({ seed: (account) => storeTurns(account, 30) });
+    await startOnCoach({ seed: (account) => storeTurns(account, 30) });
     const thread = await screen.findByLabelText("Conversation");
     expect(thread.props.data.at(-1).text).toBe("Question 11");
     await fireEventAsync(thread, "endReached");
@@ -130,7 +130,7 @@ describe("reporting a reply", () => {
   });
 
   test("the draft quotes the reply whole, whatever signs it holds", async () => {
-    const phone = await openCoach();
+    const phone = await startOnCoach();
     await askCoach("tea & 100% cocoa? #1");
     const { body } = await report(phone);
     expect(body).toContain("About tea & 100% cocoa? #1");

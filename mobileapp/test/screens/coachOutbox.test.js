@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { openTab, setClock, signIn, tap } from "../support/actions";
 import { storeTurns } from "../support/chatMessages";
-import { askCoach, openCoach, replyTo, setOnline, shownMessages } from "../support/coach";
+import { askCoach, startOnCoach, replyTo, setOnline, shownMessages } from "../support/coach";
 import { EMAIL } from "../support/startApp";
 import { TODAY } from "../support/testDevice";
 
@@ -9,7 +9,7 @@ const UNAVAILABLE = "Coach unavailable, retry";
 
 /** Asks while the server cannot be reached, and then lets it be reached again. */
 async function leavePending(...questions) {
-  const phone = await openCoach();
+  const phone = await startOnCoach();
   phone.server.isReachable = false;
   for (const question of questions) {
     await askCoach(question);
@@ -22,7 +22,7 @@ async function leavePending(...questions) {
 
 /** Asks, and holds the model's answer back until `finish` is called. */
 async function askSlowCoach(question) {
-  const phone = await openCoach();
+  const phone = await startOnCoach();
   let finish;
   phone.model.mockImplementationOnce(
     (asked) => new Promise((resolve) => (finish = () => resolve(replyTo(asked)))),
@@ -61,7 +61,7 @@ describe("while the coach is writing", () => {
 
 describe("a message that did not get through", () => {
   test("a server fault leaves it pending", async () => {
-    const { model } = await openCoach();
+    const { model } = await startOnCoach();
     model.mockRejectedValue(new Error("The model is down"));
     await askCoach("naps");
     await screen.findByText(UNAVAILABLE);
@@ -119,7 +119,7 @@ describe("a message that did not get through", () => {
 
 describe("past the daily limit", () => {
   async function askPastLimit() {
-    const phone = await openCoach({ timeZone: "Asia/Kolkata" });
+    const phone = await startOnCoach({ timeZone: "Asia/Kolkata" });
     const [{ authSubject }] = await phone.rows("SELECT authSubject FROM users");
     for (let spent = 0; spent < 30; spent += 1) {
       await phone.server.store.coach.spendMessage({
@@ -147,7 +147,7 @@ describe("past the daily limit", () => {
 
 describe("the login", () => {
   async function askWithRevokedToken() {
-    const phone = await openCoach({ seed: (account) => storeTurns(account, 1) });
+    const phone = await startOnCoach({ seed: (account) => storeTurns(account, 1) });
     jest.spyOn(phone.server.store.auth, "extendSession").mockResolvedValueOnce(null);
     await askCoach("naps");
     return phone;

@@ -10,7 +10,7 @@ export const replyTo = ({ text, papers }) => ({
 });
 
 /** Opens the Coach tab with consent given. `model` is a spy that answers with `replyTo`. */
-export async function openCoach({ seed, ...clockSettings } = {}) {
+export async function startOnCoach({ seed, ...clockSettings } = {}) {
   const phone = await startApp({
     ...clockSettings,
     async seed(account) {
