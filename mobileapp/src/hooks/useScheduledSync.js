@@ -1,1 +1,15 @@
-export default function useScheduledSync() {}
+import { useEffect } from "react";
+import { useDispatch } from "react-redux";
+import { useDevice } from "../context/DeviceContext";
+import { startSyncIfDue } from "../store/sync";
+
+/** Syncs on launch, and whenever the app is in the foreground six hours after the last try. */
+export default function useScheduledSync() {
+  const dispatch = useDispatch();
+  const { clock } = useDevice();
+
+  useEffect(() => {
+    dispatch(startSyncIfDue());
+    return clock.subscribe(() => dispatch(startSyncIfDue()));
+  }, [clock, dispatch]);
+}

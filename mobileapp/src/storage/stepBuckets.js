@@ -6,3 +6,13 @@ export const readStepsAround = (database, firstDate, lastDate) =>
     "SELECT * FROM stepBuckets WHERE hourStart >= ? AND hourStart < ? ORDER BY hourStart",
     [addDays(firstDate, -1), addDays(lastDate, 2)],
   );
+
+export const writeManualSteps = (database, { id, hourStart, count }) =>
+  database.run(
+    `INSERT INTO stepBuckets (id, hourStart, count, source) VALUES (?, ?, ?, 'manual')
+     ON CONFLICT (id) DO UPDATE SET hourStart = excluded.hourStart, count = excluded.count`,
+    [id, hourStart, count],
+  );
+
+export const deleteManualSteps = (database, id) =>
+  database.run("DELETE FROM stepBuckets WHERE id = ? AND source = 'manual'", [id]);

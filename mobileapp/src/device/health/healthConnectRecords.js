@@ -1,11 +1,9 @@
 import { aggregateGroupByDuration, readRecords } from "react-native-health-connect";
-import { groupBy } from "../../rules/groupBy";
-import { sum } from "../../rules/statistics";
-import { HOUR_MS, instantOf, offsetOf } from "../../rules/time";
+import { DAY_MS, instantOf, offsetOf } from "../../rules/time";
+import { foldWholeDays } from "./foldWholeDays";
 
 // Awake, out of bed and awake in bed. The library's own list of stages lacks the last.
 const AWAKE_STAGES = [1, 3, 7];
-const HALF_DAY_MS = 12 * HOUR_MS;
 
 const filterOf = ({ from, to }) => ({
   operator: "between",
@@ -14,7 +12,7 @@ const filterOf = ({ from, to }) => ({
 });
 
 // A record is found by its start, so one that runs into the range needs an earlier look.
-const fromDayBefore = ({ from, to }) => ({ from: from - 24 * HOUR_MS, to });
+const fromDayBefore = ({ from, to }) => ({ from: from - DAY_MS, to });
 
 const spanOf = ({ startTime, endTime }) => ({
   start: instantOf(startTime),
@@ -94,19 +92,7 @@ async function readHourlyTotals(range) {
     }));
 }
 
-/**
- * Samsung Health writes one record for a whole day, which the totals spread evenly over its hours.
- * That would look like a perfectly steady rhythm, so such a day becomes one total with no timing.
- */
 export async function readStepHours(range) {
-  const hours = await readHourlyTotals(range);
   const records = await readAllPages("Steps", fromDayBefore(range));
-  const wholeDays = records.map(spanOf).filter(({ start, end }) => end - start > HALF_DAY_MS);
-  const wholeDayOf = ({ at }) => wholeDays.find(({ start, end }) => start <= at && at < end);
-
-  return [...groupBy(hours, wholeDayOf)].flatMap(([wholeDay, itsHours]) => {
-    if (!wholeDay) return itsHours;
-    const count = sum(itsHours.map((hour) => hour.count));
-    return { at: wholeDay.start + HALF_DAY_MS, count, offset: itsHours[0].offset, isDayLong: true };
-  });
+  return foldWholeDays(await readHourlyTotals(range), records.map(spanOf));
 }

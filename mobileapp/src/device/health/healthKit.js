@@ -7,6 +7,7 @@ import {
   requestAuthorization,
 } from "@kingstinct/react-native-healthkit";
 import { openURL } from "expo-linking";
+import { foldWholeDays } from "./foldWholeDays";
 
 const IDENTIFIERS = {
   heartRate: "HKQuantityTypeIdentifierHeartRate",
@@ -23,6 +24,8 @@ const IN_BED = 0;
 const AWAKE = 2;
 
 const filterOf = ({ from, to }) => ({ date: { startDate: new Date(from), endDate: new Date(to) } });
+
+const spanOf = ({ startDate, endDate }) => ({ start: startDate.getTime(), end: endDate.getTime() });
 
 // A limit of 0 means no limit.
 const allIn = (range) => ({ filter: filterOf(range), limit: 0, ascending: true });
@@ -54,17 +57,16 @@ async function readSleepPieces(range) {
   const samples = await queryCategorySamples(IDENTIFIERS.sleep, allIn(range));
   return samples
     .filter((sample) => sample.value !== AWAKE)
-    .map(({ uuid, startDate, endDate, value, metadata }) => ({
-      externalId: uuid,
-      start: startDate.getTime(),
-      end: endDate.getTime(),
-      timeZone: metadata?.HKTimeZone,
-      isInBed: value === IN_BED,
+    .map((sample) => ({
+      externalId: sample.uuid,
+      ...spanOf(sample),
+      timeZone: sample.metadata?.HKTimeZone,
+      isInBed: sample.value === IN_BED,
     }));
 }
 
 /** Statistics count a step once. Raw samples hold it twice, from the phone and from the watch. */
-async function readStepHours(range) {
+async function readHourlyTotals(range) {
   const hours = await queryStatisticsCollectionForQuantity(
     IDENTIFIERS.steps,
     ["cumulativeSum"],
@@ -78,6 +80,11 @@ async function readStepHours(range) {
       at: hour.startDate.getTime(),
       count: Math.round(hour.sumQuantity.quantity),
     }));
+}
+
+async function readStepHours(range) {
+  const samples = await readQuantities(IDENTIFIERS.steps, "count", range);
+  return foldWholeDays(await readHourlyTotals(range), samples.map(spanOf));
 }
 
 /** iOS never says that reading was refused, so having asked counts as granted. */
