@@ -30,13 +30,15 @@ const VARIATION_OF = {
 
 const isKnown = (value) => value !== null && value !== undefined;
 
+export const scoreOf = (rhythm, variation) =>
+  Math.max(0, Math.round(100 * (1 - variation / VARIATION_LIMITS[rhythm])));
+
 function scoreRhythm(rhythm, valueOfEachDay) {
   const values = valueOfEachDay.filter(isKnown);
   const validDays = values.length;
   if (validDays < FEWEST_VALID_DAYS) return { score: null, variation: null, validDays };
   const variation = VARIATION_OF[rhythm](values);
-  const score = Math.max(0, Math.round(100 * (1 - variation / VARIATION_LIMITS[rhythm])));
-  return { score, variation, validDays };
+  return { score: scoreOf(rhythm, variation), variation, validDays };
 }
 
 function scoreDays(days, { mealsOn, stepsOn }) {

@@ -1,0 +1,64 @@
+import Button from "../../components/ui/Button";
+import Notice from "../../components/ui/Notice";
+import { useDevice } from "../../context/DeviceContext";
+import { usePresent } from "../../context/PresentContext";
+import useTimeFormat from "../../hooks/useTimeFormat";
+import { MOST_STEPS_AN_HOUR, formatCount, readStepCount } from "../../rules/amounts";
+import { HOUR_MS, clockOf, dateOf, instantOf } from "../../rules/time";
+import { timeInZone } from "../../rules/timeZone";
+import { useDeleteStepHourMutation, useSaveStepHourMutation } from "../../store/steps";
+import AmountPage from "./AmountPage";
+import useAmountForm from "./useAmountForm";
+
+const TITLES = { manual: "Edit steps", health: "Correct steps" };
+
+const onTheHour = (clock) => Math.floor(clock / 60) * 60;
+
+/** Takes `{ bucket }` to edit or correct it, `{ date }` to add on that date, or nothing. */
+export default function StepsSheet({ route }) {
+  const { bucket: original, date } = route.params ?? {};
+  const { health } = useDevice();
+  const { thisHour, timeZone } = usePresent();
+  const { clockSpanText } = useTimeFormat();
+  const [saveStepHour] = useSaveStepHourMutation();
+  const [deleteStepHour] = useDeleteStepHourMutation();
+
+  const hourStart = original?.hourStart ?? timeInZone(instantOf(thisHour) - HOUR_MS, timeZone);
+  const form = useAmountForm({
+    noun: "Steps",
+    initial: {
+      text: original ? String(original.count) : "",
+      date: date ?? dateOf(hourStart),
+      clock: clockOf(hourStart),
+    },
+    read: readStepCount,
+    write: (count, wallTime) => saveStepHour({ original, wallTime, count }),
+  });
+
+  const deletion = {
+    title: "Delete these steps?",
+    message: `If ${health.name} has a count for this hour, that comes back.`,
+  };
+
+  return (
+    <AmountPage
+      title={original ? TITLES[original.source] : "Add steps"}
+      form={form}
+      amountField={{ label: "Steps in the hour", inputMode: "numeric" }}
+      rangeText={`Enter a whole number from 0 to ${formatCount(MOST_STEPS_AN_HOUR)}.`}
+      timeField={{ label: "Hour", onChange: (clock) => form.edit({ clock: onTheHour(clock) }) }}
+    >
+      <Notice>
+        For {clockSpanText({ from: form.clock, to: form.clock + 60 })}. Your count takes the place
+        of any from {health.name}.
+      </Notice>
+      {original?.source === "manual" && (
+        <Button
+          kind="danger"
+          label="Delete steps"
+          onPress={() => form.remove(deletion, () => deleteStepHour(original.id))}
+        />
+      )}
+    </AmountPage>
+  );
+}

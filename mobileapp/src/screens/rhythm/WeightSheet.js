@@ -1,0 +1,48 @@
+import Button from "../../components/ui/Button";
+import { useDevice } from "../../context/DeviceContext";
+import { WEIGHT_RANGES, readKilograms, weightIn } from "../../rules/amounts";
+import { clockOf, dateOf } from "../../rules/time";
+import { presentTime } from "../../services/present";
+import { useUserQuery } from "../../store/user";
+import { useDeleteWeighingMutation, useSaveWeighingMutation } from "../../store/weight";
+import AmountPage from "./AmountPage";
+import useAmountForm from "./useAmountForm";
+
+const DELETION = { title: "Delete this weight?", message: "This cannot be undone." };
+
+/** Takes `{ entry }` to edit a manual weight, or nothing to add one. */
+export default function WeightSheet({ route }) {
+  const original = route.params?.entry;
+  const device = useDevice();
+  const { weightUnit: unit } = useUserQuery().data;
+  const [saveWeighing] = useSaveWeighingMutation();
+  const [deleteWeighing] = useDeleteWeighingMutation();
+  const { from, to } = WEIGHT_RANGES[unit];
+
+  const at = original?.at ?? presentTime(device);
+  const shown = original ? weightIn(unit, original.kg) : "";
+  const form = useAmountForm({
+    noun: "Weight",
+    initial: { text: shown, date: dateOf(at), clock: Math.floor(clockOf(at)) },
+    // The text is rounded, so left as it is it must not change the stored weight.
+    read: (text) => (original && text === shown ? original.kg : readKilograms(text, unit)),
+    write: (kg, wallTime) => saveWeighing({ original, wallTime, kg }),
+  });
+
+  return (
+    <AmountPage
+      title={original ? "Edit weight" : "Add weight"}
+      form={form}
+      amountField={{ label: `Weight in ${unit}`, inputMode: "decimal" }}
+      rangeText={`Enter a weight from ${from} to ${to} ${unit}.`}
+    >
+      {original && (
+        <Button
+          kind="danger"
+          label="Delete weight"
+          onPress={() => form.remove(DELETION, () => deleteWeighing(original.id))}
+        />
+      )}
+    </AmountPage>
+  );
+}
