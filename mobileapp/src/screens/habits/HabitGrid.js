@@ -1,5 +1,6 @@
 import { View } from "react-native";
-import { Calendar } from "react-native-calendars";
+// The package's index would add its agenda and timeline to the app: 0.5 MB.
+import Calendar from "react-native-calendars/src/calendar";
 import Card from "../../components/ui/Card";
 import Text from "../../components/ui/Text";
 import useCheckOff from "../../hooks/useCheckOff";
