@@ -1,33 +1,17 @@
 import { dateOf } from "../rules/time";
-import { readPage, readTables } from "../storage/allRows";
+import { readJsonPage, readTables } from "../storage/jsonPages";
 import { presentTime } from "./present";
 
 // Raise it when a field is renamed, removed or changes meaning. See docs/data-and-privacy.md.
 const FORMAT_VERSION = 1;
 
-const asFlag = (value) => (value === null ? null : value === 1);
-
-// SQLite has no lists and no true or false, but the file does.
-const READERS = {
-  dayMarks: { isDayOff: asFlag, leftOut: asFlag },
-  habits: { days: JSON.parse, archived: asFlag },
-  stepBuckets: { isDayLong: asFlag },
-  users: { daysOff: JSON.parse },
-};
-
 async function writeRows(transaction, table, file) {
-  const readers = Object.entries(READERS[table.name] ?? {});
-  function lineOf(row) {
-    for (const [field, read] of readers) row[field] = read(row[field]);
-    return `\n${JSON.stringify(row)}`;
-  }
-
-  let rows = await readPage(transaction, table);
+  let page = await readJsonPage(transaction, table);
   let separator = "";
-  while (rows.length > 0) {
-    await file.append(separator + rows.map(lineOf).join(","));
+  while (page.json !== null) {
+    await file.append(`${separator}\n${page.json}`);
     separator = ",";
-    rows = await readPage(transaction, table, rows.at(-1));
+    page = await readJsonPage(transaction, table, page);
   }
 }
 
