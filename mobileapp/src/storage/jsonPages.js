@@ -7,6 +7,7 @@ const asFlag = (column) => `json(CASE ${column} WHEN 1 THEN 'true' WHEN 0 THEN '
 
 // SQLite has no lists and no true or false, but JSON does.
 const CONVERSIONS = {
+  chatMessages: { citations: asList },
   dayMarks: { isDayOff: asFlag, leftOut: asFlag },
   habits: { days: asList, archived: asFlag },
   stepBuckets: { isDayLong: asFlag },

@@ -6,7 +6,7 @@ export const storeHeartRows = (account, count) =>
      )
      INSERT INTO heartSamples (kind, measure, value, at, source, externalId)
      SELECT 'hr', 'bpm', 55 + minute % 40,
-       strftime('%Y-%m-%dT%H:%M:%fZ', '2025-01-01', minute || ' minutes'),
+       strftime('%Y-%m-%dT%H:%M:%S+00:00', '2025-01-01', minute || ' minutes'),
        'health', printf('%036d', minute)
      FROM minutes`,
     [count],
