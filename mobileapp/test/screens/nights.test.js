@@ -30,7 +30,7 @@ test("marking a date a day off changes the result at once", async () => {
   await openNight(WEEK);
   await choose("Day off");
   await backToClock();
-  expect(await screen.findByText("mid-sleep · 3 nights")).toBeOnTheScreen();
+  expect(await screen.findByText("mid-sleep over 3 nights")).toBeOnTheScreen();
 });
 
 test("a night that is left out no longer counts", async () => {

@@ -18,9 +18,9 @@ export default function SleepBar({ shape, color, style }) {
 }
 
 const stylesFor = ({ colors }) => ({
-  bar: { height: 9, minWidth: 4, alignItems: "center", justifyContent: "center", borderRadius: 5 },
+  bar: { height: 9, minWidth: 6, alignItems: "center", justifyContent: "center", borderRadius: 5 },
   dayOff: { borderRadius: 2 },
-  nap: { height: 4, backgroundColor: colors.quiet },
+  nap: { height: 6, borderWidth: 1, borderColor: colors.card, backgroundColor: colors.quiet },
   leftOut: {
     borderWidth: 1,
     borderStyle: "dashed",

@@ -6,7 +6,8 @@ import Card from "../../components/ui/Card";
 import Text from "../../components/ui/Text";
 import useStyles from "../../hooks/useStyles";
 import { countedNights } from "../../rules/clockDays";
-import { countOf } from "../../rules/format";
+import { countOf, formatLength } from "../../rules/format";
+import { SHORTEST_NIGHT_MINUTES } from "../../rules/nights";
 import Key from "./Key";
 
 const KEY = [
@@ -33,10 +34,22 @@ function summaryOf(days) {
   ].join(", ");
 }
 
+function footnoteOf(days) {
+  const missing = days.filter((day) => !day.night).length;
+  const hasNaps = days.some((day) => day.naps.length > 0);
+  return [
+    missing > 0 && `No night on ${countOf(missing, "date")}.`,
+    hasNaps &&
+      `A night is a date’s longest sleep, if it lasts ${formatLength(SHORTEST_NIGHT_MINUTES)} or more. Naps are not counted.`,
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
+
 export default function NightsCard({ days }) {
   const styles = useStyles(stylesFor);
   const navigation = useNavigation();
-  const missing = days.filter((day) => !day.night).length;
+  const footnote = footnoteOf(days);
   const entries = KEY.map(({ label, ...bar }) => ({
     label,
     sample: <SleepBar {...bar} style={styles.sample} />,
@@ -55,9 +68,9 @@ export default function NightsCard({ days }) {
     <Card title="Your nights" aside={seeAll} style={styles.card}>
       <SleepRows days={days} colorOf={colorOf} shapeOf={shapeOf} summary={summaryOf(days)} />
       <Key entries={entries} color="quiet" />
-      {missing > 0 && (
+      {footnote !== "" && (
         <Text variant="caption" color="quiet" centred>
-          No night recorded on {countOf(missing, "date")}
+          {footnote}
         </Text>
       )}
     </Card>
