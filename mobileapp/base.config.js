@@ -35,6 +35,8 @@ module.exports = {
     ],
   },
   plugins: [
+    // Expo applies the first plugin last.
+    require.resolve("./plugins/withoutPush"),
     ["expo-build-properties", { android: { minSdkVersion: 26 } }],
     [
       "expo-image-picker",
