@@ -8,7 +8,10 @@ const STEPS_BY_HOUR_AWAKE = [
 ];
 
 /** A number from −1 to 1 that is always the same for one date and one `draw`. */
-const wobble = (date, draw) => (Math.sin((Date.parse(date) / DAY_MS) * 12.99 + draw) * 43758) % 1;
+function wobble(date, draw) {
+  const scrambled = Math.abs(Math.sin((Date.parse(date) / DAY_MS) * 12.99 + draw)) * 43758;
+  return 2 * (scrambled % 1) - 1;
+}
 
 export function madeUpDay(date, timeZone) {
   const midnight = instantOf(wallTimeInZone(`${date}T00:00:00`, timeZone));

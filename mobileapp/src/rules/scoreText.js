@@ -4,7 +4,7 @@ const MOST_DECIMALS = 6;
 
 /** "53 min" for an SD, and "12%" for HRV's CV. */
 export const formatVariation = (rhythm, variation) =>
-  rhythm === "hrv" ? `${Math.round(100 * variation)}%` : `${Math.round(variation)} min`;
+  rhythm === "hrv" ? `${Math.round(100 * variation)}%` : `${Math.round(variation)}\u00a0min`;
 
 /** "100 × (1 − 53 / 120)", with as many decimals as it takes to come out at the score shown. */
 export function formatFormula(rhythm, variation) {

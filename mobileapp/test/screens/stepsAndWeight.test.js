@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { instantOf } from "../../src/rules/time";
 import { writeManualSteps } from "../../src/storage/stepBuckets";
 import { updateUser } from "../../src/storage/users";
@@ -24,12 +24,6 @@ async function startAndTap(buttons, seed) {
 async function saveAs(label, text) {
   await typeInto(label, text);
   await tap("Save");
-}
-
-async function deleteAndConfirm(name) {
-  // Not tap, which waits for the press to end, and this one ends only with the answer.
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await tap("Delete");
 }
 
 describe("steps", () => {
@@ -63,7 +57,8 @@ describe("steps", () => {
 
   test("an hour is deleted after a question", async () => {
     await startAndTap(TO_STORED_HOUR, ownSteps);
-    await deleteAndConfirm("Delete steps");
+    await tap("Delete steps");
+    await tap("Delete");
     expect(await screen.findByText("No steps on this day.")).toBeOnTheScreen();
   });
 });
@@ -111,7 +106,8 @@ describe("weight", () => {
 
   test("a weight is deleted after a question", async () => {
     await startAndTap(TO_STORED_WEIGHT, ownWeight);
-    await deleteAndConfirm("Delete weight");
+    await tap("Delete weight");
+    await tap("Delete");
     expect(await screen.findByText(/^No weight recorded/)).toBeOnTheScreen();
   });
 

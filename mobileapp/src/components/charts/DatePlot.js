@@ -6,7 +6,7 @@ import useTheme from "../../hooks/useTheme";
 import Spread from "../ui/Spread";
 import Text from "../ui/Text";
 
-const HEIGHT = 104;
+const PLOT_HEIGHT = 104;
 const MARGIN = 8;
 
 /** Splits a list at its nulls. */
@@ -21,7 +21,7 @@ function unbrokenRuns(points) {
 
 function JoinedRun({ run, color }) {
   const line = run.map(({ x, y }) => `${x},${y}`).join(" ");
-  const floor = HEIGHT - MARGIN;
+  const floor = PLOT_HEIGHT - MARGIN;
   const area = `${run[0].x},${floor} ${line} ${run.at(-1).x},${floor}`;
   return (
     <G>
@@ -42,7 +42,7 @@ export default function DatePlot({ values, low, high, ends, color, isJoined, sum
 
   const levels = [high, (low + high) / 2, low];
   const xOf = (index) => MARGIN + ((width - 2 * MARGIN) * index) / (values.length - 1);
-  const yOf = (value) => MARGIN + ((HEIGHT - 2 * MARGIN) * (high - value)) / (high - low);
+  const yOf = (value) => MARGIN + ((PLOT_HEIGHT - 2 * MARGIN) * (high - value)) / (high - low);
   const runs = unbrokenRuns(
     values.map((value, index) => (value === null ? null : { index, x: xOf(index), y: yOf(value) })),
   );
@@ -58,7 +58,7 @@ export default function DatePlot({ values, low, high, ends, color, isJoined, sum
         ))}
       </View>
       <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-        <Svg width={width} height={HEIGHT}>
+        <Svg width={width} height={PLOT_HEIGHT}>
           {levels.map((level) => (
             <Line key={level} x2={width} y1={yOf(level)} y2={yOf(level)} stroke={colors.line} />
           ))}
@@ -82,6 +82,6 @@ export default function DatePlot({ values, low, high, ends, color, isJoined, sum
 
 const stylesFor = ({ space }) => ({
   chart: { flexDirection: "row", gap: space.small },
-  levels: { height: HEIGHT, justifyContent: "space-between" },
+  levels: { height: PLOT_HEIGHT, justifyContent: "space-between" },
   plot: { flex: 1 },
 });

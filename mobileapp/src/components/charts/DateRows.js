@@ -7,7 +7,7 @@ import Text from "../ui/Text";
 const DATE_WIDTH = 50;
 const TICK_WIDTH = 56;
 
-export const percent = (fraction) => `${100 * fraction}%`;
+export const asPercent = (fraction) => `${100 * fraction}%`;
 
 /**
  * A lane for each of `days`, newest on top, under an axis of clock times. `children` is a function
@@ -23,7 +23,7 @@ export default function DateRows({ days, ticks, summary, children }) {
     <View accessible role="img" aria-label={summary} style={styles.chart}>
       <View style={[styles.axis, { left: dateWidth }]}>
         {ticks.map(({ clock, at }) => (
-          <View key={clock} style={[styles.tick, { left: percent(at) }]}>
+          <View key={clock} style={[styles.tick, { left: asPercent(at) }]}>
             <Text variant="axis" color="quiet">
               {formatHour(clock, uses24Hours)}
             </Text>

@@ -6,7 +6,8 @@ import useStyles from "../../hooks/useStyles";
 import { FEWEST_RHYTHMS, FEWEST_VALID_DAYS } from "../../rules/scores";
 import ScoreArc from "./ScoreArc";
 
-const NARROWEST_WORDS = 130;
+// On a narrower screen, or with larger text, the words go under the ring.
+const NARROWEST_FOR_A_ROW = 350;
 
 function headlineOf(total, weekChange) {
   if (total === null) return `Need ${FEWEST_VALID_DAYS} days of data in ${FEWEST_RHYTHMS} rhythms`;
@@ -17,11 +18,12 @@ function headlineOf(total, weekChange) {
 
 export default function TotalCard({ total, weekChange, leastSteady }) {
   const styles = useStyles(stylesFor);
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < NARROWEST_FOR_A_ROW;
   const summary = `Alignment score: ${total === null ? "none yet" : `${total} out of 100`}`;
 
   return (
-    <Card hero style={styles.card}>
+    <Card hero style={[styles.card, !isStacked && styles.row]}>
       <View accessible role="img" aria-label={summary}>
         <ScoreArc score={total} size={126} color="onHeroSoft" trackColor="heroTrack">
           <Text variant="score" color="onHero">
@@ -29,15 +31,15 @@ export default function TotalCard({ total, weekChange, leastSteady }) {
           </Text>
         </ScoreArc>
       </View>
-      <View style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
-        <Text variant="overline" color="onHeroSoft">
+      <View style={!isStacked && styles.beside}>
+        <Text variant="overline" color="onHeroSoft" centred={isStacked}>
           Alignment score
         </Text>
-        <Text variant="heading" color="onHero">
+        <Text variant="heading" color="onHero" centred={isStacked}>
           {headlineOf(total, weekChange)}
         </Text>
         {total !== null && (
-          <Text color="onHeroSoft">
+          <Text color="onHeroSoft" centred={isStacked}>
             {leastSteady
               ? `${RHYTHM_LOOKS[leastSteady].subject} varies most.`
               : "Your rhythms score alike."}
@@ -49,12 +51,7 @@ export default function TotalCard({ total, weekChange, leastSteady }) {
 }
 
 const stylesFor = ({ space }) => ({
-  card: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: space.large,
-  },
-  words: { flexGrow: 1, flexShrink: 1 },
+  card: { alignItems: "center", gap: space.large },
+  row: { flexDirection: "row" },
+  beside: { flex: 1 },
 });

@@ -42,8 +42,9 @@ export default function HealthStep() {
         message={`Daykeel can read your sleep, steps, heart rate, heart rate variability (HRV) and weight from ${health.name}, starting with the last 30 days.`}
       >
         <Text color="soft">
-          It only reads, and the records stay on your phone. If you skip this, you can add them by
-          hand or connect later.
+          It only reads, and the records stay on your phone: the coach gets just your scores,
+          chronotype and social jetlag. If you skip this, you can add records by hand or connect
+          later.
         </Text>
       </MessageCard>
       {isMissing && <Notice title="Health access off">{healthAdvice(status, health)}</Notice>}

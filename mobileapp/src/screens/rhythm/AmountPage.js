@@ -22,7 +22,7 @@ export default function AmountPage({ title, form, amountField, rangeText, timeFi
         problem={form.isUnreadable && rangeText}
         {...amountField}
       />
-      <Pair>
+      <Pair narrowest={150}>
         <PickerField
           label="Date"
           mode="date"

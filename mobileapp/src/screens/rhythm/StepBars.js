@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { percent } from "../../components/charts/DateRows";
+import { asPercent } from "../../components/charts/DateRows";
 import useStyles from "../../hooks/useStyles";
 import { minutesIntoDay } from "../../rules/wakingDay";
 import WakingDayRows, { alongDay } from "./WakingDayRows";
@@ -14,7 +14,7 @@ export default function StepBars({ days, dayStart, summary }) {
   const most = Math.max(...days.flatMap(walkedHours).map((bucket) => bucket.count));
   const placeOf = ({ hourStart, count }) => ({
     left: alongDay(minutesIntoDay(hourStart, dayStart)),
-    height: percent(count / most),
+    height: asPercent(count / most),
   });
 
   return (

@@ -18,9 +18,9 @@ export default `
     hourStart TEXT NOT NULL,
     count INTEGER NOT NULL,
     source TEXT NOT NULL CHECK (source IN ('health', 'manual')),
-    isDayLong INTEGER NOT NULL DEFAULT 0,
-    UNIQUE (hourStart, source)
+    isDayLong INTEGER NOT NULL DEFAULT 0
   ) STRICT;
+  CREATE INDEX stepBucketsByHour ON stepBuckets (hourStart);
 
   CREATE TABLE weightEntries (
     id TEXT PRIMARY KEY,
