@@ -36,7 +36,7 @@ export const offersGuess = (row) => !row.takenAt && Boolean(row.guess);
 export const labelOf = (row, dayStart) =>
   row.label ?? (row.takenAt && suggestLabel(row.takenAt, dayStart));
 
-/** The rows that are on screen, by group. */
+/** The rows by status. An open row is also `ready`, or else `waiting` for the user. */
 export function groupRows(rows) {
   const withStatus = (status) => rows.filter((row) => row.status === status);
   const open = withStatus("open");
@@ -47,6 +47,7 @@ export function groupRows(rows) {
     open,
     waiting: open.filter((row) => !isTimeSettled(row)),
     ready: open.filter(isTimeSettled).sort((a, b) => (a.takenAt < b.takenAt ? 1 : -1)),
+    saved: withStatus("saved"),
     failed: withStatus("failed"),
     duplicates,
     repeats,

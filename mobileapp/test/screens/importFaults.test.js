@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { tap } from "../support/actions";
-import { startOnMeals, startOnPreview, tapAndGoOn } from "../support/mealActions";
+import { startOnMeals, startOnPreview } from "../support/mealActions";
 import { cutOff, dinnerPhoto, lunchPhoto, textFile } from "../support/photoFiles";
 import { startApp } from "../support/startApp";
 
@@ -37,7 +37,7 @@ test("cancelling the reading keeps the rows read so far", async () => {
 test("saving shows its progress", async () => {
   const phone = await startOnPreview(await twoPhotos());
   onSecondPhoto(phone, "shrink", neverEnds);
-  await tapAndGoOn("Save 2 meals");
+  await tap("Save 2 meals");
   expect(await screen.findByText("Saved 1 of 2")).toBeOnTheScreen();
 });
 
@@ -68,6 +68,14 @@ test("a file that is no photo is named, with the reason", async () => {
   expect(screen.getByText("recipe.jpg")).toBeOnTheScreen();
 });
 
+test("a failed row stays on screen after the rest are saved", async () => {
+  await startOnPreview([textFile("recipe.jpg"), await lunchPhoto()]);
+  await tap("Save 1 meal");
+  await screen.findByRole("button", { name: "Done" });
+  expect(screen.getByRole("heading", { name: "Saved" })).toBeOnTheScreen();
+  expect(screen.getByText("recipe.jpg")).toBeOnTheScreen();
+});
+
 test("the user is told of a meal that was saved without its picture", async () => {
   await startOnPreview([cutOff(await lunchPhoto())]);
   await tap("Save 1 meal");
@@ -77,7 +85,7 @@ test("the user is told of a meal that was saved without its picture", async () =
 test("a pick that fails whole can be tried again", async () => {
   const { device } = await startOnMeals();
   device.photos.answers.push(new Error("Failed to read the image"), [await lunchPhoto()]);
-  await tapAndGoOn("Import photos");
+  await tap("Import photos");
   await screen.findByText("Couldn't open those photos");
   await tap("Try again");
   expect(await screen.findByText(LUNCH_ROW)).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { choose, tap } from "../support/actions";
-import { giveTime, startOnPreview, tapAndGoOn } from "../support/mealActions";
+import { giveTime, startOnPreview } from "../support/mealActions";
 import { storeMeals } from "../support/meals";
 import {
   dinnerPhoto,
@@ -79,7 +79,7 @@ test("a changed time is saved, with the label that it suggests", async () => {
 
 test("a changed label is saved", async () => {
   const phone = await startOnPreview([await lunchPhoto()]);
-  await tapAndGoOn("Label: Lunch");
+  await tap("Label: Lunch");
   await choose("Snack");
   expect(await saveAndRead(phone, "Save 1 meal")).toMatchObject([{ label: "Snack" }]);
 });

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { choose, pick, tap, typeInto } from "../support/actions";
-import { startOnMeals, tapAndGoOn } from "../support/mealActions";
+import { startOnMeals } from "../support/mealActions";
 import { storeMeals } from "../support/meals";
 
 async function openNewMeal() {
@@ -41,7 +41,7 @@ test("a chosen label stays when the time changes", async () => {
 test("a time in the future is saved only once confirmed", async () => {
   const phone = await openNewMeal();
   await pick(phone, "Date", "2027-03-19");
-  await tapAndGoOn("Save");
+  await tap("Save");
   await screen.findByText("Fri 19 Mar, 12:00 is in the future.");
   expect(await phone.rows("SELECT id FROM meals")).toEqual([]);
   await tap("Keep it");
@@ -75,7 +75,7 @@ test("a failed save says so and keeps what was typed", async () => {
 
 test("backing out of the question keeps the meal", async () => {
   const phone = await openMealAt("2027-03-17T13:00:00+00:00");
-  await tapAndGoOn("Delete meal");
+  await tap("Delete meal");
   await tap("Cancel");
   expect(await phone.rows("SELECT id FROM meals")).toHaveLength(1);
 });

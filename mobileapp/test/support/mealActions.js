@@ -1,12 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { openTab, tap } from "./actions";
 import { startApp } from "./startApp";
-
-/** For a button whose work cannot end yet, such as one that asks first. `tap` would wait for it. */
-export async function tapAndGoOn(name) {
-  const button = await screen.findByRole("button", { name, disabled: false });
-  await act(async () => void fireEvent.press(button));
-}
 
 /** Answers the picker with these files, and waits until the preview has read them all. */
 export async function importPhotos({ device }, files) {

@@ -47,7 +47,9 @@ export default function ImportGroups({ rows, groups, edits, dayStart, savedMeals
 
   return (
     <>
-      {open.length === 0 && <NothingToSave skippedCount={groups.skippedCount} />}
+      {open.length === 0 && (
+        <NothingToSave hasSaved={groups.saved.length > 0} skippedCount={groups.skippedCount} />
+      )}
       {rows.length === MOST_PHOTOS && (
         <Notice>
           An import takes up to {MOST_PHOTOS} photos. If you chose more, import the rest next.

@@ -1,19 +1,26 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import CopyCheck from "lucide-react-native/icons/copy-check";
 import Images from "lucide-react-native/icons/images";
 import MessageCard from "../../../components/ui/MessageCard";
 import { skippedText } from "./importWords";
 
-export default function NothingToSave({ skippedCount }) {
-  return skippedCount > 0 ? (
-    <MessageCard
-      icon={CopyCheck}
-      title={skippedText(skippedCount)}
-      message="There is nothing new to add. A photo only ever makes one meal."
-    />
-  ) : (
+export default function NothingToSave({ hasSaved, skippedCount }) {
+  if (hasSaved) {
+    return <MessageCard icon={CircleCheck} title="Saved" message="Nothing else is left to add." />;
+  }
+  if (skippedCount > 0) {
+    return (
+      <MessageCard
+        icon={CopyCheck}
+        title={skippedText(skippedCount)}
+        message="No meals were added. A photo only ever makes one meal."
+      />
+    );
+  }
+  return (
     <MessageCard
       icon={Images}
-      title="Nothing left to import"
+      title="Nothing to import"
       message="Go back to Meals to pick other photos."
     />
   );
