@@ -1,6 +1,7 @@
-import { useColorScheme } from "react-native";
-import { darkTheme, lightTheme } from "../constants/theme";
+import { createContext, useContext } from "react";
+
+export const ThemeContext = createContext(null);
 
 export default function useTheme() {
-  return useColorScheme() === "dark" ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }

@@ -21,18 +21,7 @@ async function runOnAccount(job, { extra: account }) {
 // local work only, and a long job (a sync, an import, the coach) is a thunk that invalidates tags.
 export const api = createApi({
   baseQuery: runOnAccount,
-  tagTypes: [
-    "User",
-    "Sleep",
-    "DayMarks",
-    "Meals",
-    "Steps",
-    "Weight",
-    "Scores",
-    "Sync",
-    "Habits",
-    "Coach",
-  ],
+  tagTypes: ["User", "Sleep", "DayMarks", "Meals", "Weight", "Scores", "Sync", "Habits", "Coach"],
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });
