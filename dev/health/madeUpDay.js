@@ -8,7 +8,7 @@ const STEPS_BY_HOUR_AWAKE = [
 ];
 
 /** A number from −1 to 1 that is always the same for one date and one `draw`. */
-function wobble(date, draw) {
+export function wobble(date, draw) {
   const scrambled = Math.abs(Math.sin((Date.parse(date) / DAY_MS) * 12.99 + draw)) * 43758;
   return 2 * (scrambled % 1) - 1;
 }

@@ -1,7 +1,8 @@
-// Draws the app's icons from its mark. Run it with `node dev/drawIcons.mjs` after the mark changes.
-import { fileURLToPath } from "node:url";
+// Draws the app's icons from its mark, and the demo account's plates: `node dev/drawImages.mjs`.
+import path from "node:path";
 import sharp from "sharp";
 import mark from "../mobileapp/assets/mark.json" with { type: "json" };
+import { drawPlate } from "./photos/plate.mjs";
 
 const { ground, sun, hull } = mark;
 
@@ -25,5 +26,11 @@ for (const { file, pixels, margin, background, ink } of ICONS) {
     </svg>`;
   await sharp(Buffer.from(svg.trim()))
     .flatten(background ? { background } : false)
-    .toFile(fileURLToPath(new URL(`../mobileapp/assets/${file}`, import.meta.url)));
+    .toFile(path.join(import.meta.dirname, "../mobileapp/assets", file));
+}
+
+for (const number of [1, 2, 3, 4, 5]) {
+  await sharp(Buffer.from(drawPlate(number, 640)))
+    .png({ palette: true })
+    .toFile(path.join(import.meta.dirname, `demo/plates/${number}.png`));
 }
