@@ -6,6 +6,12 @@ import { removeSettings } from "../storage/settings";
 export const removeTraces = ({ reminders, sharing }) =>
   Promise.all([reminders.removeAll(), sharing.removeAll()]);
 
+/** From here on the account's data will go from the phone, whatever stops the app. */
+export async function beginDeletion({ device, id, email }) {
+  await phoneDeletionNote(device).write(id);
+  await serverDeletionNote(device, email).clear().catch(device.reportError);
+}
+
 /**
  * Removes the data of the account that is noted for deletion, if one is. That account must be
  * closed. Every step can be repeated, and the note goes last.
@@ -24,6 +30,11 @@ export async function finishDeletion(device) {
     removeTraces(device),
   ]);
   await note.clear();
+}
+
+export async function deleteFromServer(account) {
+  await serverDeletionNote(account.device, account.email).write(account.id);
+  await account.callServer({ method: "delete", url: "/account" });
 }
 
 /**

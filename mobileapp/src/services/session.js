@@ -1,7 +1,12 @@
-import { phoneDeletionNote, serverDeletionNote } from "../storage/deletionNotes";
 import { clearLogin, readLogin, writeLogin } from "../storage/login";
 import { openAccount } from "./account";
-import { finishDeletion, removeTraces, settleServerDeletion } from "./deletion";
+import {
+  beginDeletion,
+  deleteFromServer,
+  finishDeletion,
+  removeTraces,
+  settleServerDeletion,
+} from "./deletion";
 import { callServer } from "./server";
 
 /**
@@ -68,7 +73,7 @@ export function createSession(device, onChange) {
     },
 
     async deleteData() {
-      await phoneDeletionNote(device).write(account.id);
+      await beginDeletion(account);
       revokeToken();
       await restore();
     },
@@ -76,11 +81,8 @@ export function createSession(device, onChange) {
     /** Throws a ServerError, and deletes nothing here, unless the server confirms. */
     async deleteAccount() {
       const leaving = account;
-      const serverNote = serverDeletionNote(device, leaving.email);
-      await serverNote.write(leaving.id);
-      await leaving.callServer({ method: "delete", url: "/account" });
-      await phoneDeletionNote(device).write(leaving.id);
-      await serverNote.clear();
+      await deleteFromServer(leaving);
+      await beginDeletion(leaving);
       await restore();
     },
 

@@ -107,15 +107,21 @@ describe("after the server gave no answer to deleting the account", () => {
     phone.server.isReachable = false;
     await expect(session.deleteAccount()).rejects.toMatchObject({ kind: "unavailable" });
     phone.server.isReachable = true;
-    await session.signOut();
+  });
+
+  test("deleting all data leaves no note of that try", async () => {
+    await session.deleteData();
+    expect(everythingOn(device)).toEqual([]);
   });
 
   test("a sign-in to the same account keeps its data", async () => {
+    await session.signOut();
     const { database } = await session.signInAs(EMAIL);
     expect(await database.all("SELECT name FROM habits")).toEqual([{ name: "Stretch" }]);
   });
 
   test("a sign-in that gets a new account removes the old one's data", async () => {
+    await session.signOut();
     const login = { token: "a new token", user: { id: device.newId(), email: EMAIL } };
     jest.spyOn(device.http, "request").mockResolvedValue({ data: login });
     expect((await session.signInAs(EMAIL)).id).toBe(login.user.id);

@@ -16,14 +16,14 @@ const QUESTIONS = {
   deleteData: {
     title: "Delete all data?",
     message:
-      "All your records, photos, habits and messages go from this phone, and you are signed out. This cannot be undone.",
+      "This removes everything that Daykeel keeps for you on this phone, and signs you out. It cannot be undone.",
     action: "Delete everything",
     destroys: true,
   },
   deleteAccount: {
     title: "Delete your account?",
     message:
-      "Your account goes from our server, and all your data from this phone. This cannot be undone.",
+      "This removes your account from our server, and all its data from this phone. It cannot be undone.",
     action: "Delete my account",
     destroys: true,
   },
