@@ -77,7 +77,7 @@ describe.each([
 ])("a deletion that stops at %s", (part, method) => {
   test("by a fault is reported as half done", async () => {
     device.reportError = jest.fn();
-    jest.spyOn(device[part], method).mockRejectedValueOnce(new Error("Disk fault"));
+    jest.spyOn(device[part], method).mockRejectedValue(new Error("Disk fault"));
     await session.deleteData();
     expect(session.state.isHalfDeleted).toBe(true);
   });
@@ -91,6 +91,8 @@ describe.each([
       });
       session.deleteData();
     });
+    // A killed app lets go of its database.
+    await session.close();
 
     await launchSession(phone);
     expect(everythingOn(device)).toEqual([]);
