@@ -140,3 +140,15 @@ test("nothing is deleted when the question is cancelled", async () => {
   await phone.launch();
   expect(await screen.findByRole("checkbox", { name: "Stretch" })).toBeOnTheScreen();
 });
+
+test("a deletion that fails midway says so and can be tried again", async () => {
+  const { device } = await startOnSettings();
+  device.reportError = jest.fn();
+  jest.spyOn(device.photos, "removeAll").mockRejectedValueOnce(new Error("Disk fault"));
+  await tap(/Delete all data/);
+  await tap("Delete everything");
+  await screen.findByText("Couldn't finish deleting");
+  await tap("Try again");
+  await screen.findByLabelText("Email");
+  expect(everythingOn(device)).toEqual([]);
+});

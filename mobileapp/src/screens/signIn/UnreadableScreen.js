@@ -4,17 +4,25 @@ import MessageCard from "../../components/ui/MessageCard";
 import Page from "../../components/ui/Page";
 import { useSession } from "../../context/SessionContext";
 
+const UNOPENED = {
+  title: "Couldn't open your data",
+  message:
+    "Nothing has been deleted. Check that your phone has free space and that Daykeel is up to date, then try again.",
+};
+
+const HALF_DELETED = {
+  title: "Couldn't finish deleting",
+  message:
+    "Some of your data is still on this phone. Try again, or restart your phone and open Daykeel.",
+};
+
 export default function UnreadableScreen({ onRetry }) {
-  const { signOut } = useSession();
+  const { signOut, isHalfDeleted } = useSession();
   return (
     <Page kind="plain" title="Daykeel">
-      <MessageCard
-        icon={TriangleAlert}
-        title="Couldn't open your data"
-        message="Nothing has been deleted. Check that your phone has free space and that Daykeel is up to date, then try again."
-      >
+      <MessageCard icon={TriangleAlert} {...(isHalfDeleted ? HALF_DELETED : UNOPENED)}>
         <Button label="Try again" onPress={() => onRetry()} />
-        <Button label="Sign out" kind="plain" onPress={() => signOut()} />
+        {!isHalfDeleted && <Button label="Sign out" kind="plain" onPress={() => signOut()} />}
       </MessageCard>
     </Page>
   );
