@@ -1,6 +1,5 @@
 import { View } from "react-native";
-// The package's index would add its agenda and timeline to the app: 0.5 MB.
-import Calendar from "react-native-calendars/src/calendar";
+import { Calendar } from "react-native-calendars";
 import Card from "../../components/ui/Card";
 import Text from "../../components/ui/Text";
 import useCheckOff from "../../hooks/useCheckOff";
