@@ -1,3 +1,0 @@
-import CitationSheet from "./CitationSheet";
-
-export default { pages: {}, sheets: { Citation: CitationSheet } };
