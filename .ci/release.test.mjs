@@ -20,10 +20,11 @@ function nativeConfig() {
 
 for (const platform of ["ios", "android"]) {
   describe(`the ${platform} bundle`, () => {
-    const { bundle } = readJson("metadata.json").fileMetadata[platform];
+    const bundleIn = (folder) =>
+      folder + readJson(`${folder}metadata.json`).fileMetadata[platform].bundle;
 
     test("holds the app, and nothing from dev/, test/ or the backend", () => {
-      const own = readJson(`${bundle}.map`).sources.filter(
+      const own = readJson(`${bundleIn("mapped/")}.map`).sources.filter(
         (file) => !file.includes("node_modules"),
       );
       assert.ok(own.includes("/mobileapp/src/App.js"));
@@ -34,6 +35,7 @@ for (const platform of ["ios", "android"]) {
     });
 
     test("is at most 5.5 MB of bytecode", () => {
+      const bundle = bundleIn("./");
       const { size } = statSync(exported(bundle));
       assert.match(bundle, /\.hbc$/);
       assert.ok(size <= LARGEST_BYTECODE, `${size} bytes`);

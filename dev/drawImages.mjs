@@ -8,7 +8,7 @@ const { ground, sun, hull } = mark;
 
 // `margin` is the room on each side of the 100-unit mark. Android may crop a third of an adaptive
 // icon, and draws a notification or themed icon from its outline alone.
-const ICONS = [
+const ICON_FILES = [
   { file: "icon.png", pixels: 1024, margin: 0, background: ground },
   { file: "adaptive-icon.png", pixels: 1024, margin: 25 },
   { file: "monochrome-icon.png", pixels: 1024, margin: 25, ink: "#FFFFFF" },
@@ -16,7 +16,7 @@ const ICONS = [
   { file: "splash-icon.png", pixels: 1024, margin: 0 },
 ];
 
-for (const { file, pixels, margin, background, ink } of ICONS) {
+for (const { file, pixels, margin, background, ink } of ICON_FILES) {
   const side = 100 + 2 * margin;
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}"

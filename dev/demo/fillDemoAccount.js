@@ -14,7 +14,7 @@ import { createFakeHealth } from "../health/fakeHealth";
 import { wobble } from "../health/madeUpDay";
 import { loadPlates } from "./plates";
 
-const DAYS = 28;
+const DEMO_DAYS = 28;
 const PHOTO_PIXELS = 640;
 
 // Minutes after midnight.
@@ -53,7 +53,7 @@ async function addNapAndLeftOutNight(account, today) {
 async function addMeals(account, now) {
   const { photos, newId } = account.device;
   const plates = await loadPlates();
-  const meals = datesEnding(dateOf(now), DAYS).flatMap((date) =>
+  const meals = datesEnding(dateOf(now), DEMO_DAYS).flatMap((date) =>
     MEALS.map(({ label, weekday, weekend }) => {
       const usual = [0, 6].includes(weekdayOf(date)) ? weekend : weekday;
       return { label, takenAt: timeOn(account, date, usual + 30 * wobble(date, usual)) };
@@ -75,7 +75,7 @@ async function addHabits(account, today) {
   for (const { name, days, missedDaysAgo } of HABITS) {
     const habitId = await saveHabit(account, { name, days, reminderTime: null });
     const missed = missedDaysAgo.map((daysAgo) => addDays(today, -daysAgo));
-    for (const date of datesEnding(today, DAYS)) {
+    for (const date of datesEnding(today, DEMO_DAYS)) {
       if (!days.includes(weekdayOf(date)) || missed.includes(date)) continue;
       await insertCheck(account.database, { id: account.device.newId(), habitId, date });
     }

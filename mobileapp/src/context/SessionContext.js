@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState } from "react";
-import { createSession } from "../services/session";
+import { createSessionKeeper } from "../services/session";
 import { useDevice } from "./DeviceContext";
 
 const SessionContext = createContext(null);
@@ -10,7 +10,7 @@ export const useSession = () => useContext(SessionContext);
 export function SessionProvider({ children }) {
   const device = useDevice();
   const [state, setState] = useState({ status: "restoring" });
-  const [session] = useState(() => createSession(device, setState));
+  const [session] = useState(() => createSessionKeeper(device, setState));
 
   useEffect(() => {
     session.restore();

@@ -14,7 +14,7 @@ import { callServer } from "./server";
  * `account`) or "unreadable" when storage failed. With that comes `isHalfDeleted` if it failed
  * during a deletion, which has to finish before anyone signs in.
  */
-export function createSession(device, onChange) {
+export function createSessionKeeper(device, onChange) {
   let account = null;
 
   async function resume() {

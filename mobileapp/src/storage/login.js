@@ -1,20 +1,20 @@
-const USER_KEY = "signedInUser";
-const TOKEN_KEY = "sessionToken";
+const STORED_USER = "signedInUser";
+const STORED_TOKEN = "sessionToken";
 
 export async function writeLogin({ settings, secrets }, { token, user }) {
-  await secrets.setItem(TOKEN_KEY, token);
-  await settings.setItem(USER_KEY, JSON.stringify(user));
+  await secrets.setItem(STORED_TOKEN, token);
+  await settings.setItem(STORED_USER, JSON.stringify(user));
 }
 
 export async function clearLogin({ settings, secrets }) {
-  await settings.removeItem(USER_KEY);
-  await secrets.removeItem(TOKEN_KEY);
+  await settings.removeItem(STORED_USER);
+  await secrets.removeItem(STORED_TOKEN);
 }
 
 /** `{ token, user }`, or null when signed out. */
 export async function readLogin(device) {
-  const user = JSON.parse(await device.settings.getItem(USER_KEY));
-  const token = await device.secrets.getItem(TOKEN_KEY);
+  const user = JSON.parse(await device.settings.getItem(STORED_USER));
+  const token = await device.secrets.getItem(STORED_TOKEN);
   if (user && token) return { token, user };
   // On iOS the token outlives a reinstall, while the user does not.
   await clearLogin(device);

@@ -1,6 +1,6 @@
 import { cleanupAsync, renderAsync, screen } from "@testing-library/react-native";
 import App from "../../src/App";
-import { createSession } from "../../src/services/session";
+import { createSessionKeeper } from "../../src/services/session";
 import { updateUser } from "../../src/storage/users";
 import { afterwards } from "./cleanUp";
 import { createTestDevice } from "./testDevice";
@@ -28,7 +28,7 @@ export async function setUpPhone(clockSettings) {
 
 async function signInBeforehand({ device, server }, seed) {
   let account;
-  const session = createSession(device, (state) => ({ account } = state));
+  const session = createSessionKeeper(device, (state) => ({ account } = state));
   await session.requestCode(EMAIL);
   await session.signIn(EMAIL, server.lastCodeFor(EMAIL));
   const longAgo = "2026-01-01T09:00:00+00:00";

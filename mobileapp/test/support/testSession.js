@@ -1,9 +1,9 @@
-import { createSession } from "../../src/services/session";
+import { createSessionKeeper } from "../../src/services/session";
 import { afterwards } from "./cleanUp";
 
 /** The session of a newly launched app, with no screens. `state` is what it last reported. */
 export async function launchSession({ device, server }) {
-  const session = createSession(device, (state) => (session.state = state));
+  const session = createSessionKeeper(device, (state) => (session.state = state));
   afterwards(session.close);
 
   session.signInAs = async (email) => {

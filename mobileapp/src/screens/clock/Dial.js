@@ -9,8 +9,8 @@ import { DAY_MINUTES } from "../../rules/time";
 // The drawing's own units, with the dial's centre at 0, 0.
 const WIDTH = 300;
 const HEIGHT = 264;
-const RADIUS = { workdays: 76, daysOff: 95, ticks: 109 };
-const RING = 14;
+const RING_RADII = { workdays: 76, daysOff: 95, ticks: 109 };
+const RING_WIDTH = 14;
 const HOUR_LABELS = [
   { hour: 0, x: 0, y: -119 },
   { hour: 6, x: 133, y: 4 },
@@ -51,12 +51,12 @@ function DayRing({ radius, color, sleep, meals }) {
   const { colors } = useTheme();
   return (
     <G>
-      <Circle r={radius} fill="none" stroke={colors.heroTrack} strokeWidth={RING} />
+      <Circle r={radius} fill="none" stroke={colors.heroTrack} strokeWidth={RING_WIDTH} />
       <Arc
         middle={sleep.midSleep}
         minutes={sleep.minutes}
         radius={radius}
-        width={RING}
+        width={RING_WIDTH}
         color={color}
       />
       <Spot clock={sleep.midSleep} radius={radius} size={3.5} color={colors.hero} />
@@ -77,7 +77,7 @@ export default function Dial({ chronotype, eating, summary, children }) {
     <View accessible role="img" aria-label={summary} style={styles.dial}>
       <Svg width="100%" height="100%" viewBox={`${-WIDTH / 2} ${-HEIGHT / 2} ${WIDTH} ${HEIGHT}`}>
         {HOURS.map((hour) => {
-          const [inner, outer] = [-2, 2].map((step) => pointAt(hour * 60, RADIUS.ticks + step));
+          const [inner, outer] = [-2, 2].map((step) => pointAt(hour * 60, RING_RADII.ticks + step));
           return (
             <Line
               key={hour}
@@ -104,13 +104,13 @@ export default function Dial({ chronotype, eating, summary, children }) {
           </SvgText>
         ))}
         <DayRing
-          radius={RADIUS.daysOff}
+          radius={RING_RADII.daysOff}
           color={colors.heroDayOff}
           sleep={daysOff}
           meals={eating.daysOff}
         />
         <DayRing
-          radius={RADIUS.workdays}
+          radius={RING_RADII.workdays}
           color={colors.heroWorkday}
           sleep={workdays}
           meals={eating.workdays}
@@ -118,11 +118,16 @@ export default function Dial({ chronotype, eating, summary, children }) {
         <Arc
           middle={correctedMidSleep}
           minutes={2 * marginMinutes}
-          radius={RADIUS.ticks}
+          radius={RING_RADII.ticks}
           width={2.5}
           color={colors.onHero}
         />
-        <Spot clock={correctedMidSleep} radius={RADIUS.ticks} size={4.5} color={colors.onHero} />
+        <Spot
+          clock={correctedMidSleep}
+          radius={RING_RADII.ticks}
+          size={4.5}
+          color={colors.onHero}
+        />
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.centre]}>{children}</View>
     </View>
