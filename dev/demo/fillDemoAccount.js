@@ -5,6 +5,7 @@ import { saveHabit } from "../../mobileapp/src/services/habits";
 import { importHealth } from "../../mobileapp/src/services/healthImport";
 import { presentTime } from "../../mobileapp/src/services/present";
 import { saveSleep } from "../../mobileapp/src/services/sleep";
+import { recountStreaks } from "../../mobileapp/src/services/streaks";
 import { writeLeftOutMark } from "../../mobileapp/src/storage/dayMarks";
 import { insertCheck } from "../../mobileapp/src/storage/habitChecks";
 import { insertPhotoMeal } from "../../mobileapp/src/storage/meals";
@@ -79,6 +80,7 @@ async function addHabits(account, today) {
       if (!days.includes(weekdayOf(date)) || missed.includes(date)) continue;
       await insertCheck(account.database, { id: account.device.newId(), habitId, date });
     }
+    await recountStreaks(account.database, { id: habitId, days });
   }
 }
 

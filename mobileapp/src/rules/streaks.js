@@ -1,29 +1,25 @@
-import { DAY_MS } from "./time";
+// Each check holds the streak that ends on it, so no screen has to read a habit's whole history.
+import { addDays } from "./dates";
+import { isDueOn } from "./habits";
 
-const A_SUNDAY = Date.parse("1970-01-04");
+function nextDueDate(habit, date) {
+  const next = addDays(date, 1);
+  return isDueOn(habit, next) ? next : nextDueDate(habit, next);
+}
 
-const dayNumberOf = (date) => (Date.parse(date) - A_SUNDAY) / DAY_MS;
+/** The streak that `check` still carries on `date`: none once a day that was due has been missed. */
+export const streakCarried = (habit, check, date) =>
+  check && nextDueDate(habit, check.date) >= date ? check.streak : 0;
 
 /**
- * The current and the best run of checks on a habit's weekdays. `checkedDates` is oldest first.
- * Checks on other weekdays, which an edit can leave behind, neither add to a run nor break it.
+ * `{ date, streak }` for each checked date, oldest first, going on from `checkBefore`. A check on a
+ * day that is not due, which an edit can leave behind, gets 0 and breaks nothing.
  */
-export function streaksOf(days, checkedDates, today) {
-  const isDue = (day) => days.includes(day % 7);
-  const dueAfter = (day) => (isDue(day + 1) ? day + 1 : dueAfter(day + 1));
-  const lastDay = dayNumberOf(today);
-  // A flight west can leave a check on tomorrow's date.
-  const counted = checkedDates.map(dayNumberOf).filter((day) => isDue(day) && day <= lastDay);
-
-  let run = 0;
-  let best = 0;
-  let nextDue = -Infinity;
-  for (const day of counted) {
-    run = day === nextDue ? run + 1 : 1;
-    best = Math.max(best, run);
-    nextDue = dueAfter(day);
-  }
-
-  const isBroken = nextDue < lastDay;
-  return { current: isBroken ? 0 : run, best };
+export function countStreaks(habit, checkedDates, checkBefore) {
+  let last = checkBefore;
+  return checkedDates.map((date) => {
+    if (!isDueOn(habit, date)) return { date, streak: 0 };
+    last = { date, streak: streakCarried(habit, last, date) + 1 };
+    return last;
+  });
 }

@@ -1,11 +1,11 @@
 import { canCheck, daysProblem, gridDates, isDueOn, nameProblem, tidyName } from "../rules/habits";
 import { MOST_REMINDERS, remindersOf } from "../rules/reminders";
-import { streaksOf } from "../rules/streaks";
 import { dateOf } from "../rules/time";
 import { deleteCheck, insertCheck, readCheckedDates } from "../storage/habitChecks";
 import { readHabit, readHabits, writeHabit, writeHabitArchived } from "../storage/habits";
 import Refusal from "./Refusal";
 import { presentTime } from "./present";
+import { loadStreaks, recountStreaks } from "./streaks";
 
 const TOO_MANY_REMINDERS =
   `Daykeel can hold ${MOST_REMINDERS} reminders: a daily habit takes one, and any other takes ` +
@@ -15,10 +15,10 @@ export async function loadHabits({ database }, today) {
   const habits = await readHabits(database, { archived: false });
   return Promise.all(
     habits.map(async (habit) => {
-      const checkedDates = await readCheckedDates(database, habit.id);
+      const checkedDates = await readCheckedDates(database, habit.id, today);
       return {
         ...habit,
-        streaks: streaksOf(habit.days, checkedDates, today),
+        streaks: await loadStreaks(database, habit, today),
         isDueToday: isDueOn(habit, today),
         isDoneToday: isDueOn(habit, today) && checkedDates.includes(today),
       };
@@ -30,12 +30,12 @@ export async function loadHabits({ database }, today) {
 export async function loadHabit({ database }, id, today) {
   const habit = await readHabit(database, id);
   if (!habit) return null;
-  const checkedDates = await readCheckedDates(database, id);
-  const checked = new Set(checkedDates);
+  const dates = gridDates(today);
+  const checked = new Set(await readCheckedDates(database, id, dates[0]));
   return {
     ...habit,
-    streaks: streaksOf(habit.days, checkedDates, today),
-    grid: gridDates(today).map((date) => ({
+    streaks: await loadStreaks(database, habit, today),
+    grid: dates.map((date) => ({
       date,
       isDue: isDueOn(habit, date),
       isChecked: checked.has(date),
@@ -70,7 +70,10 @@ export async function saveHabit({ database, device }, { id, name, days, reminder
     reminderTime,
     createdAt: presentTime(device),
   };
-  await changeHabits(database, (transaction) => writeHabit(transaction, habit));
+  await changeHabits(database, async (transaction) => {
+    await writeHabit(transaction, habit);
+    await recountStreaks(transaction, habit);
+  });
   return habit.id;
 }
 
@@ -82,6 +85,9 @@ export async function setChecked({ database, device }, { habitId, date, isChecke
   if (!canCheck(habit, date, dateOf(presentTime(device)))) {
     throw new Refusal("Only the habit's own days of the past week can be changed.");
   }
-  if (isChecked) await insertCheck(database, { id: device.newId(), habitId, date });
-  else await deleteCheck(database, { habitId, date });
+  await database.transaction(async (transaction) => {
+    if (isChecked) await insertCheck(transaction, { id: device.newId(), habitId, date });
+    else await deleteCheck(transaction, { habitId, date });
+    await recountStreaks(transaction, habit, date);
+  });
 }

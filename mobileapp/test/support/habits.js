@@ -1,5 +1,6 @@
 import { EVERY_DAY } from "../../src/rules/weekdays";
 import { saveHabit } from "../../src/services/habits";
+import { recountStreaks } from "../../src/services/streaks";
 import { insertCheck } from "../../src/storage/habitChecks";
 
 /** Stores a habit, by default a daily "Stretch", with a check on each date. Gives its id. */
@@ -10,6 +11,7 @@ export async function storeHabit(account, { checked = [], ...fields } = {}) {
     for (const date of checked) {
       await insertCheck(transaction, { id: account.device.newId(), habitId, date });
     }
+    await recountStreaks(transaction, { ...habit, id: habitId });
   });
   return habitId;
 }
