@@ -6,7 +6,7 @@ import { migrate } from "../../src/database/migrate.js";
 const LOCAL_SERVER = "postgres://postgres:postgres@localhost:5432/postgres";
 const serverUrl = process.env.TEST_DATABASE_URL || LOCAL_SERVER;
 
-async function runSql(url, text) {
+export async function runSql(url, text) {
   const client = new Client({ connectionString: url });
   await client.connect();
   try {

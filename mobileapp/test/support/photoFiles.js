@@ -2,13 +2,17 @@
 import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 
-const GREY_PICTURE = { create: { width: 64, height: 48, channels: 3, background: "grey" } };
+const greyPicture = (width) =>
+  sharp({ create: { width, height: width * 0.75, channels: 3, background: "grey" } });
 
 /** A real image with these EXIF tags. A random description makes its bytes unlike any other's. */
-export async function makePhoto(tags = {}, { name = "IMG_0001.jpg", format = "jpeg" } = {}) {
+export async function makePhoto(
+  tags = {},
+  { name = "IMG_0001.jpg", format = "jpeg", width = 64 } = {},
+) {
   const { ImageDescription = randomUUID(), Model, DateTime, ...shotTags } = tags;
   const fileTags = { ImageDescription, ...(Model && { Model }), ...(DateTime && { DateTime }) };
-  const image = sharp(GREY_PICTURE).withExif({ IFD0: fileTags, IFD2: shotTags });
+  const image = greyPicture(width).withExif({ IFD0: fileTags, IFD2: shotTags });
   return { name, bytes: await image.toFormat(format).toBuffer() };
 }
 
