@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
-import { it } from "node:test";
+import { describe, it } from "node:test";
+import { createMemoryStore } from "../../dev/server/memoryStore.mjs";
 import { DAY_MS } from "../src/time.js";
 import { describeOnEachStore, startApi } from "./support/api.js";
 import { OTHER_EMAIL } from "./support/client.js";
@@ -29,10 +30,41 @@ describeOnEachStore("Deleting an account", (onStore) => {
     assert.equal((await api.signIn()).user.createdAt, api.clock.now().toISOString());
   });
 
+  it("gives the email a new id each time", async (context) => {
+    const api = await startApi(context, onStore());
+    const ids = new Set();
+    for (let round = 0; round < 3; round += 1) {
+      const { token, user } = await api.signIn();
+      ids.add(user.id);
+      await api.deleteAccount(token).expect(204);
+    }
+    assert.equal(ids.size, 3);
+  });
+
   it("leaves other accounts alone", async (context) => {
     const api = await startApi(context, onStore());
     const other = await api.signIn(OTHER_EMAIL);
     await api.deleteAccount((await api.signIn()).token).expect(204);
     await api.ask(other.token).expect(200);
+  });
+});
+
+describe("Restarting the in-memory store", () => {
+  const start = (context, deletedIds) =>
+    startApi(context, { store: createMemoryStore({ deletedIds }) });
+
+  it("keeps an email's id", async (context) => {
+    const { user } = await (await start(context)).signIn();
+    const restarted = await start(context);
+    assert.equal((await restarted.signIn()).user.id, user.id);
+  });
+
+  it("keeps the id of an account that followed a deleted one", async (context) => {
+    const deletedIds = new Set();
+    const api = await start(context, deletedIds);
+    await api.deleteAccount((await api.signIn()).token).expect(204);
+    const { user } = await api.signIn();
+    const restarted = await start(context, deletedIds);
+    assert.equal((await restarted.signIn()).user.id, user.id);
   });
 });

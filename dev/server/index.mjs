@@ -1,13 +1,13 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
 import cors from "cors";
 import { createApp } from "../../backend/src/app.js";
 import { readModelSettings, readPort } from "../../backend/src/config/settings.js";
 import { migrate } from "../../backend/src/database/migrate.js";
 import { createPostgresStore } from "../../backend/src/database/postgresStore.js";
+import { listen } from "../../backend/src/listen.js";
 import { createChatModel } from "../../backend/src/modules/coach/coach.model.js";
 import { createFakeModel } from "../../backend/test/fakeModel.js";
 import { consoleMailer } from "./consoleMailer.mjs";
+import { deletedIdsFile } from "./deletedIdsFile.mjs";
 import { createMemoryStore } from "./memoryStore.mjs";
 
 // Only failures are printed, so that sign-in codes stand out.
@@ -20,7 +20,7 @@ async function openStore() {
   const databaseUrl = process.env.DATABASE_URL;
   if (!databaseUrl) {
     console.log("API store: in memory. Set DATABASE_URL to use PostgreSQL.");
-    return createMemoryStore();
+    return createMemoryStore({ deletedIds: deletedIdsFile });
   }
   console.log("API store: PostgreSQL at DATABASE_URL.");
   await migrate(databaseUrl);
@@ -47,11 +47,10 @@ async function start() {
   });
   // The browser preview is served from another port. Phones need no CORS.
   const allowPreview = cors();
-  const server = createServer((request, response) => {
+  const appWithCors = (request, response) =>
     allowPreview(request, response, () => app(request, response));
-  });
-  await once(server.listen(readPort(process.env)), "listening");
-  console.log(`API listening on http://localhost:${server.address().port}`);
+  const { port } = await listen(appWithCors, readPort(process.env));
+  console.log(`API listening on http://localhost:${port}`);
 }
 
 try {

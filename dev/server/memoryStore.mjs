@@ -1,10 +1,22 @@
 import { createHash } from "node:crypto";
 
-// The phone names its database by account id, so an email must keep its id over restarts.
-function accountIdOf(email) {
-  const hex = createHash("sha256").update(email).digest("hex");
+function uuidFrom(text) {
+  const hex = createHash("sha256").update(text).digest("hex");
   // The two 8s are the version and variant of a custom UUID (RFC 9562, section 5.8).
-  return hex.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
+  return [
+    hex.slice(0, 8),
+    hex.slice(8, 12),
+    `8${hex.slice(12, 15)}`,
+    `8${hex.slice(15, 18)}`,
+    hex.slice(18, 30),
+  ].join("-");
+}
+
+// The phone names its database by account id, so an email must keep its id over restarts.
+function accountIdOf(email, deletedIds) {
+  let id = uuidFrom(email);
+  while (deletedIds.has(id)) id = uuidFrom(id);
+  return id;
 }
 
 function removeWhere(rows, matches) {
@@ -13,7 +25,7 @@ function removeWhere(rows, matches) {
   }
 }
 
-function createAuthStore({ accounts, codes, sessions }) {
+function createAuthStore({ accounts, codes, sessions, deletedIds }) {
   return {
     async saveCode({ email, codeHash, time, expiresAt, resendAt, countResetsAt, limit }) {
       const last = codes.get(email);
@@ -46,7 +58,7 @@ function createAuthStore({ accounts, codes, sessions }) {
     async exchangeCodeForSession({ email, codeHash, tokenHash, time, expiresAt }) {
       if (codes.get(email)?.codeHash !== codeHash) return null;
       codes.delete(email);
-      const id = accountIdOf(email);
+      const id = accountIdOf(email, deletedIds);
       if (!accounts.has(id)) accounts.set(id, { id, email, createdAt: time });
       sessions.set(tokenHash, { accountId: id, expiresAt });
       return accounts.get(id);
@@ -65,11 +77,12 @@ function createAuthStore({ accounts, codes, sessions }) {
   };
 }
 
-function createAccountStore({ accounts, codes, sessions, usage }) {
+function createAccountStore({ accounts, codes, sessions, usage, deletedIds }) {
   return {
     async remove(accountId) {
       codes.delete(accounts.get(accountId)?.email);
       accounts.delete(accountId);
+      deletedIds.add(accountId);
       removeWhere(sessions, (row) => row.accountId === accountId);
       removeWhere(usage, (row) => row.accountId === accountId);
     },
@@ -93,9 +106,15 @@ function createCoachStore({ usage }) {
   };
 }
 
-/** Stands in for the PostgreSQL store, and forgets everything when the process ends. */
-export function createMemoryStore() {
-  const tables = { accounts: new Map(), codes: new Map(), sessions: new Map(), usage: new Map() };
+/** Stands in for the PostgreSQL store. Only a `deletedIds` handed in can outlive the process. */
+export function createMemoryStore({ deletedIds = new Set() } = {}) {
+  const tables = {
+    accounts: new Map(),
+    codes: new Map(),
+    sessions: new Map(),
+    usage: new Map(),
+    deletedIds,
+  };
   return {
     auth: createAuthStore(tables),
     account: createAccountStore(tables),
