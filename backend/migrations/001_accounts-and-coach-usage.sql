@@ -17,6 +17,13 @@ CREATE TABLE sign_in_codes (
   count_resets_at timestamptz NOT NULL
 );
 
+-- The sign-in calls from an IP address since its count last began.
+CREATE TABLE sign_in_calls (
+  address_hash text PRIMARY KEY,
+  calls integer NOT NULL DEFAULT 1,
+  resets_at timestamptz NOT NULL
+);
+
 CREATE TABLE sessions (
   token_hash text PRIMARY KEY,
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -34,4 +41,4 @@ CREATE TABLE coach_usage (
 
 -- Down Migration
 
-DROP TABLE coach_usage, sessions, sign_in_codes, accounts;
+DROP TABLE coach_usage, sessions, sign_in_calls, sign_in_codes, accounts;

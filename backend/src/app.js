@@ -4,6 +4,7 @@ import { answerErrors, refuseUnknownRoute } from "./middleware/answerErrors.js";
 import { logRequests } from "./middleware/logRequests.js";
 import { requireSession } from "./middleware/requireSession.js";
 import { createAccountRoutes } from "./modules/account/account.routes.js";
+import { createAddressLimiter } from "./modules/auth/auth.limiter.js";
 import { createAuthRoutes } from "./modules/auth/auth.routes.js";
 import { createAuthService } from "./modules/auth/auth.service.js";
 import { createCoachRoutes } from "./modules/coach/coach.routes.js";
@@ -31,12 +32,13 @@ export function createApp({
   const auth = createAuthService({ store: store.auth, mailer, codeSecret, now });
   const coach = createCoachService({ store: store.coach, model, now });
   const signedIn = requireSession(auth);
+  const limitByAddress = createAddressLimiter({ store: store.auth, codeSecret, now });
 
   const app = express();
   app.set("trust proxy", trustProxy);
   app.use(logRequests(logger), helmet());
   app.use(createHealthRoutes({ store }));
-  app.use(createAuthRoutes({ auth, signedIn }));
+  app.use(createAuthRoutes({ auth, signedIn, limitByAddress }));
   app.use(createAccountRoutes({ store: store.account, signedIn }));
   app.use(createCoachRoutes({ coach, signedIn, timeoutMs: coachTimeoutMs }));
   app.use(refuseUnknownRoute, answerErrors(logger));

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, it } from "node:test";
 import { clearExpiredRows } from "../src/database/clearExpiredRows.js";
-import { DAY_MS, HOUR_MS } from "../src/time.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../src/time.js";
 import { startApi } from "./support/api.js";
 import { setUpDatabase } from "./support/database.js";
 import { startServer } from "./support/serverProcess.js";
@@ -22,6 +22,7 @@ describe("Clearing expired rows", () => {
   }
 
   const lifetimes = [
+    ["an IP address's count after 15 minutes", "sign_in_calls", 15 * MINUTE_MS],
     ["a coach counter when its UTC day ends", "coach_usage", 6 * HOUR_MS],
     ["an unused code when its daily count ends", "sign_in_codes", DAY_MS],
     ["a session after a year without use", "sessions", 365 * DAY_MS],

@@ -28,6 +28,18 @@ describe("The database", () => {
     assert.ok(!(await contents()).includes(token));
   });
 
+  it("holds no IP address as it was seen", async (context) => {
+    const api = await start(context, { trustProxy: 1 });
+    await api.requestCode().set("X-Forwarded-For", "192.0.2.1").expect(200);
+    assert.ok(!(await contents()).includes("192.0.2.1"));
+  });
+
+  it("is not enough to recognise an IP address without the secret", async (context) => {
+    await (await start(context)).signIn();
+    await (await start(context, { codeSecret: "another secret" })).signIn();
+    assert.equal((await database.rowsOf("sign_in_calls")).length, 2);
+  });
+
   it("holds nothing of what was said to the coach or by it", async (context) => {
     const api = await start(context);
     await api.ask((await api.signIn()).token).expect(200);
@@ -40,7 +52,8 @@ describe("The database", () => {
     await api.ask(token).expect(200);
     await api.receiveCode();
     await api.deleteAccount(token).expect(204);
-    assert.deepEqual(await database.allRows(), []);
+    // An IP address's count belongs to no account.
+    assert.deepEqual(await database.allRows(), await database.rowsOf("sign_in_calls"));
   });
 });
 

@@ -55,6 +55,12 @@ describe("Two servers on one database", () => {
     await clients[1].verify(code).expect(401);
   });
 
+  it("share an IP address's 300 sign-in calls", async (context) => {
+    const clients = (await startBoth(context)).clientsOf(1);
+    const responses = await inParallel(320, (index) => clients[index % 2].verify("000000"));
+    assert.deepEqual(countStatuses(responses), { 401: 300, 429: 20 });
+  });
+
   it("share an account's 30 messages", async (context) => {
     const clients = (await startBoth(context)).clientsOf(1);
     const { token } = await clients[0].signIn();

@@ -25,8 +25,16 @@ function removeWhere(rows, matches) {
   }
 }
 
-function createAuthStore({ accounts, codes, sessions, deletedIds }) {
+function createAuthStore({ accounts, addresses, codes, sessions, deletedIds }) {
   return {
+    async countCall({ addressHash, time, resetsAt }) {
+      const last = addresses.get(addressHash);
+      const count =
+        last?.resetsAt > time ? { ...last, calls: last.calls + 1 } : { calls: 1, resetsAt };
+      addresses.set(addressHash, count);
+      return count;
+    },
+
     async saveCode({ email, codeHash, time, expiresAt, resendAt, countResetsAt, limit }) {
       const last = codes.get(email);
       const count =
@@ -110,6 +118,7 @@ function createCoachStore({ usage }) {
 export function createMemoryStore({ deletedIds = new Set() } = {}) {
   const tables = {
     accounts: new Map(),
+    addresses: new Map(),
     codes: new Map(),
     sessions: new Map(),
     usage: new Map(),

@@ -1,28 +1,9 @@
 import { Router } from "express";
-import { rateLimit } from "express-rate-limit";
-import { LimitError } from "../../errors.js";
 import { readBody } from "../../middleware/readBody.js";
-import { MINUTE_MS } from "../../time.js";
 import { codeRequestBody, verifyBody } from "./auth.validation.js";
 
-// Generous, because a mobile network or an office puts many people behind one address.
-const CALLS_PER_ADDRESS = 300;
-const ADDRESS_WINDOW_MS = 15 * MINUTE_MS;
-
-function refuseAddress(request, response, next) {
-  const waitMs = request.rateLimit.resetTime - Date.now();
-  next(new LimitError("Too many sign-in attempts from this network.", waitMs));
-}
-
-export function createAuthRoutes({ auth, signedIn }) {
+export function createAuthRoutes({ auth, signedIn, limitByAddress }) {
   const router = Router();
-  const limitByAddress = rateLimit({
-    limit: CALLS_PER_ADDRESS,
-    windowMs: ADDRESS_WINDOW_MS,
-    legacyHeaders: false,
-    handler: refuseAddress,
-  });
-
   router.post("/auth/request", limitByAddress, readBody(codeRequestBody), requestCode);
   router.post("/auth/verify", limitByAddress, readBody(verifyBody), signIn);
   router.post("/auth/sign-out", signedIn, signOut);

@@ -1,6 +1,20 @@
 // Each limit is checked and counted in one statement, so it holds across requests and servers.
 export function createAuthStore(query) {
   return {
+    /** Gives the address's calls, this one included, and when their count starts again. */
+    async countCall({ addressHash, time, resetsAt }) {
+      const { rows } = await query(
+        `INSERT INTO sign_in_calls AS previous (address_hash, resets_at) VALUES ($1, $2)
+         ON CONFLICT (address_hash) DO UPDATE SET
+           calls = CASE WHEN previous.resets_at > $3 THEN previous.calls + 1 ELSE 1 END,
+           resets_at = CASE WHEN previous.resets_at > $3
+             THEN previous.resets_at ELSE excluded.resets_at END
+         RETURNING calls, resets_at AS "resetsAt"`,
+        [addressHash, resetsAt, time],
+      );
+      return rows[0];
+    },
+
     /** Replaces the email's code. False when it is too soon, or `limit` codes have been sent. */
     async saveCode({ email, codeHash, time, expiresAt, resendAt, countResetsAt, limit }) {
       const { rowCount } = await query(
@@ -85,6 +99,7 @@ export function createAuthStore(query) {
     },
 
     async removeExpired(time) {
+      await query("DELETE FROM sign_in_calls WHERE resets_at <= $1", [time]);
       await query("DELETE FROM sign_in_codes WHERE greatest(expires_at, count_resets_at) <= $1", [
         time,
       ]);
