@@ -6,11 +6,11 @@ CREATE TABLE accounts (
   created_at timestamptz NOT NULL
 );
 
--- An email's latest code and its sending limits. Signing in deletes the row.
+-- An email's sending limits, and the last code mailed to it, if any. Signing in deletes the row.
 CREATE TABLE sign_in_codes (
   email text PRIMARY KEY,
-  code_hash text NOT NULL,
-  expires_at timestamptz NOT NULL,
+  code_hash text,
+  expires_at timestamptz,
   tries integer NOT NULL DEFAULT 0,
   resend_at timestamptz NOT NULL,
   sent_count integer NOT NULL DEFAULT 1,

@@ -12,6 +12,12 @@ async function requestTenCodesAnHourApart(api) {
   }
 }
 
+async function failToResend(api) {
+  api.clock.advance(MINUTE_MS);
+  api.mailRelay.cut();
+  await api.requestCode().expect(503);
+}
+
 describeOnEachStore("The limits on a code", (onStore) => {
   it("accepts the right code after four wrong tries", async (context) => {
     const api = await startApi(context, onStore());
@@ -107,13 +113,28 @@ describeOnEachStore("The limits on a code", (onStore) => {
     await api.verify(code).expect(401);
   });
 
-  it("counts an unmailed code that someone has guessed at", async (context) => {
+  it("keeps the delivered code when the next one cannot be mailed", async (context) => {
+    const api = await startApi(context, onStore());
+    const code = await api.receiveCode();
+    await failToResend(api);
+    await api.verify(code).expect(200);
+  });
+
+  it("gives no new tries for a code that could not be mailed", async (context) => {
+    const api = await startApi(context, onStore());
+    const code = await api.receiveCode();
+    await inParallel(5, () => api.verify(otherCodeThan(code)));
+    await failToResend(api);
+    await api.verify(code).expect(401);
+  });
+
+  it("refuses a code until the mail server has taken it", async (context) => {
+    let early;
     async function sendCode(email, code) {
-      await api.verify(otherCodeThan(code));
-      throw new Error("The mail server timed out");
+      early = await api.verify(code);
     }
     const api = await startApi(context, { ...onStore(), mailer: { sendCode } });
-    await api.requestCode().expect(503);
-    await api.requestCode().expect(429);
+    await api.requestCode().expect(200);
+    assert.equal(early.status, 401);
   });
 });

@@ -35,14 +35,14 @@ function createAuthStore({ accounts, addresses, codes, sessions, deletedIds }) {
       return count;
     },
 
-    async saveCode({ email, codeHash, time, expiresAt, resendAt, countResetsAt, limit }) {
+    async spendMail({ email, time, resendAt, countResetsAt, limit }) {
       const last = codes.get(email);
       const count =
         last?.countResetsAt > time
           ? { sentCount: last.sentCount + 1, countResetsAt: last.countResetsAt }
           : { sentCount: 1, countResetsAt };
       if (last?.resendAt > time || count.sentCount > limit) return false;
-      codes.set(email, { codeHash, expiresAt, resendAt, tries: 0, ...count });
+      codes.set(email, { ...last, ...count, resendAt });
       return true;
     },
 
@@ -50,15 +50,19 @@ function createAuthStore({ accounts, addresses, codes, sessions, deletedIds }) {
       return codes.get(email) ?? null;
     },
 
-    async withdrawUntriedCode({ email, codeHash, time }) {
+    async refundMail({ email, time, resendAt }) {
       const code = codes.get(email);
-      if (code?.codeHash !== codeHash || code.tries > 0) return;
-      Object.assign(code, { expiresAt: time, resendAt: time, sentCount: code.sentCount - 1 });
+      if (code?.resendAt.getTime() !== resendAt.getTime()) return;
+      Object.assign(code, { resendAt: time, sentCount: code.sentCount - 1 });
+    },
+
+    async saveCode({ email, codeHash, expiresAt }) {
+      if (codes.has(email)) Object.assign(codes.get(email), { codeHash, expiresAt, tries: 0 });
     },
 
     async spendTry({ email, time, limit }) {
       const code = codes.get(email);
-      if (!code || code.expiresAt <= time || code.tries >= limit) return false;
+      if (!code?.codeHash || code.expiresAt <= time || code.tries >= limit) return false;
       code.tries += 1;
       return true;
     },

@@ -29,28 +29,29 @@ export function createAuthService({ store, mailer, codeSecret, now }) {
 
   async function sendCode(email) {
     const time = now();
-    const code = String(randomInt(1_000_000)).padStart(6, "0");
-    const codeHash = hashCode(email, code);
-    const saved = await store.saveCode({
+    const resendAt = addMs(time, RESEND_WAIT_MS);
+    const maySend = await store.spendMail({
       email,
-      codeHash,
       time,
-      expiresAt: addMs(time, CODE_LIFE_MINUTES * MINUTE_MS),
-      resendAt: addMs(time, RESEND_WAIT_MS),
+      resendAt,
       countResetsAt: addMs(time, DAY_MS),
       limit: CODES_PER_DAY,
     });
-    if (!saved) throw await explainRefusal(email, time);
+    if (!maySend) throw await explainRefusal(email, time);
 
+    const code = String(randomInt(1_000_000)).padStart(6, "0");
     try {
       await mailer.sendCode(email, code);
     } catch (error) {
-      // An outage must not use up someone's codes. A code that was guessed at still counts, or
-      // the outage would allow endless guesses.
-      await store.withdrawUntriedCode({ email, codeHash, time });
+      // An outage must not use up someone's codes.
+      await store.refundMail({ email, time, resendAt });
       const reason = `mail: ${error.code ?? error.name}`;
       throw new OutageError(503, "The code could not be sent. Try again shortly.", reason);
     }
+
+    // Saved last, so that a code that was not mailed replaces nothing and brings no new tries.
+    const expiresAt = addMs(time, CODE_LIFE_MINUTES * MINUTE_MS);
+    await store.saveCode({ email, codeHash: hashCode(email, code), expiresAt });
   }
 
   async function signIn(email, code) {

@@ -15,24 +15,20 @@ export function createAuthStore(query) {
       return rows[0];
     },
 
-    /** Replaces the email's code. False when it is too soon, or `limit` codes have been sent. */
-    async saveCode({ email, codeHash, time, expiresAt, resendAt, countResetsAt, limit }) {
+    /** False when it is too soon for another mail, or `limit` have been sent. */
+    async spendMail({ email, time, resendAt, countResetsAt, limit }) {
       const { rowCount } = await query(
-        `INSERT INTO sign_in_codes AS previous
-           (email, code_hash, expires_at, resend_at, count_resets_at)
-         VALUES ($1, $2, $3, $4, $5)
+        `INSERT INTO sign_in_codes AS previous (email, resend_at, count_resets_at)
+         VALUES ($1, $2, $3)
          ON CONFLICT (email) DO UPDATE SET
-           code_hash = excluded.code_hash,
-           expires_at = excluded.expires_at,
            resend_at = excluded.resend_at,
-           tries = 0,
-           sent_count = CASE WHEN previous.count_resets_at > $6
+           sent_count = CASE WHEN previous.count_resets_at > $4
              THEN previous.sent_count + 1 ELSE 1 END,
-           count_resets_at = CASE WHEN previous.count_resets_at > $6
+           count_resets_at = CASE WHEN previous.count_resets_at > $4
              THEN previous.count_resets_at ELSE excluded.count_resets_at END
-         WHERE previous.resend_at <= $6
-           AND (previous.sent_count < $7 OR previous.count_resets_at <= $6)`,
-        [email, codeHash, expiresAt, resendAt, countResetsAt, time, limit],
+         WHERE previous.resend_at <= $4
+           AND (previous.sent_count < $5 OR previous.count_resets_at <= $4)`,
+        [email, resendAt, countResetsAt, time, limit],
       );
       return rowCount === 1;
     },
@@ -47,11 +43,19 @@ export function createAuthStore(query) {
       return rows[0] ?? null;
     },
 
-    async withdrawUntriedCode({ email, codeHash, time }) {
+    /** Undoes the spendMail that set `resendAt`, unless another has followed it. */
+    async refundMail({ email, time, resendAt }) {
       await query(
-        `UPDATE sign_in_codes SET expires_at = $3, resend_at = $3, sent_count = sent_count - 1
-         WHERE email = $1 AND code_hash = $2 AND tries = 0`,
-        [email, codeHash, time],
+        `UPDATE sign_in_codes SET resend_at = $2, sent_count = sent_count - 1
+         WHERE email = $1 AND resend_at = $3`,
+        [email, time, resendAt],
+      );
+    },
+
+    async saveCode({ email, codeHash, expiresAt }) {
+      await query(
+        "UPDATE sign_in_codes SET code_hash = $2, expires_at = $3, tries = 0 WHERE email = $1",
+        [email, codeHash, expiresAt],
       );
     },
 
@@ -100,9 +104,10 @@ export function createAuthStore(query) {
 
     async removeExpired(time) {
       await query("DELETE FROM sign_in_calls WHERE resets_at <= $1", [time]);
-      await query("DELETE FROM sign_in_codes WHERE greatest(expires_at, count_resets_at) <= $1", [
-        time,
-      ]);
+      await query(
+        "DELETE FROM sign_in_codes WHERE greatest(expires_at, resend_at, count_resets_at) <= $1",
+        [time],
+      );
       await query("DELETE FROM sessions WHERE expires_at <= $1", [time]);
     },
   };
