@@ -20,16 +20,49 @@ describe("An email as people type it", () => {
     });
   }
 
-  it("keeps an apostrophe and a plus sign", async (context) => {
-    const api = await startApi(context);
-    const email = "d.o'brien+sleep@mail.example.com";
-    assert.equal((await api.signIn(email)).user.email, email);
-  });
+  const addresses = {
+    "an apostrophe and a plus sign": "d.o'brien+sleep@mail.example.com",
+    "an ampersand": "r&d@example.com",
+    "every other sign that mail allows": "a!#$%*/=?^_`{|}~-z@example.com",
+    "an umlaut in its domain": "anna@müller.example",
+    "a domain in another script": "ivan@пример.испытание",
+  };
+  for (const [kind, email] of Object.entries(addresses)) {
+    it(`is the mail's only recipient when it has ${kind}`, async (context) => {
+      const api = await startApi(context);
+      await api.requestCode(email).expect(200);
+      assert.deepEqual(api.mail.messages[0].to, [email]);
+    });
+  }
+
+  const twins = {
+    "a straight or a curly apostrophe": ["o'brien@example.com", "O’Brien@example.com"],
+    "its domain in letters or in Punycode": ["anna@müller.example", "anna@xn--mller-kva.example"],
+    "an umlaut as one character or two": ["anna@müller.example", "anna@mu\u0308ller.example"],
+  };
+  for (const [kind, [email, twin]] of Object.entries(twins)) {
+    it(`has one account with ${kind}`, async (context) => {
+      const api = await startApi(context);
+      const { user } = await api.signIn(email);
+      await api.requestCode(twin).expect(200);
+      const { body } = await api.verify(api.mail.lastCodeFor(email), twin).expect(200);
+      assert.deepEqual(body.user, user);
+    });
+  }
 
   const faults = {
     "is empty": "",
     "has no domain": "ada@",
+    "has no ending to its domain": "ada@example",
+    "has a comma for a full stop": "ada@example,com",
+    "has two full stops in a row": "ada..l@example.com",
+    "has a path after its domain": "ada@example.com/inbox",
+    "has a domain in broken Punycode": "ada@xn--a.example",
+    "has an IP address for a domain": "ada@192.0.2.10",
     "is not text": 7,
+    "is two names at one domain": "grace,ada@example.com",
+    "has a display name": "Grace <ada@example.com>",
+    "has a mail header inside it": "ada\r\nBcc: grace@example.com",
     "is two addresses": "ada@example.com, grace@example.com",
     "has a mail header after it": "ada@example.com\r\nBcc: grace@example.com",
     "is too long to deliver": `${"a".repeat(250)}@example.com`,
