@@ -13,7 +13,7 @@ export const browserParts = (phone) => ({
   haptics: { tick() {} },
   photos: { ...phone.photos, ...photos },
   reminders,
-  secrets: phone.settings,
+  secrets: phone.keyValues,
   sharing,
   timePicker,
 });

@@ -26,6 +26,7 @@ export default function createDevice(apiUrl) {
     health,
     hideSplash,
     http: createAxios({ baseURL: apiUrl }),
+    keyValues: AsyncStorage,
     links: { open: openURL, openSettings },
     network,
     newId: randomUUID,
@@ -33,7 +34,6 @@ export default function createDevice(apiUrl) {
     reminders,
     reportError: (error) => console.error(error),
     secrets,
-    settings: AsyncStorage,
     sharing,
     timePicker,
   };

@@ -17,7 +17,7 @@ function navigationTheme({ isDark, colors }) {
 export default function Root() {
   const device = useDevice();
   const theme = useTheme();
-  const { status, account, restore } = useSession();
+  const { status, account, restore, changes } = useSession();
   const isRestoring = status === "restoring";
 
   useEffect(() => {
@@ -27,7 +27,7 @@ export default function Root() {
   if (isRestoring) return null;
   // The key leaves nothing of one account for the next: no screen, dialog or store.
   return (
-    <DialogProvider key={account?.id ?? status}>
+    <DialogProvider key={changes}>
       <NavigationContainer theme={navigationTheme(theme)}>
         <CrashGuard kind="plain">
           {status === "signedOut" && <SignInStack />}

@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { Provider } from "react-redux";
 import { toastProblem } from "../components/ui/Toasts";
+import { FREE_SPACE_ADVICE } from "../constants/advice";
 import UnreadableScreen from "../screens/signIn/UnreadableScreen";
 import { createStore } from "../store/createStore";
 import { useUserQuery } from "../store/user";
 import MainStack from "./MainStack";
 import OnboardingStack from "./OnboardingStack";
 
-const showFailedWrite = () =>
-  toastProblem("Couldn't save that", "Check that your phone has free space, then try again.");
+const showFailedWrite = () => toastProblem("Couldn't save that", FREE_SPACE_ADVICE);
 
 function OnboardingOrMain() {
   const { data: user, isError, refetch } = useUserQuery();

@@ -1,27 +1,46 @@
+import { localIdNote } from "../storage/accountNotes";
 import { openDatabase } from "../storage/database";
 import { createQueue } from "../storage/queue";
 import { openSettings } from "../storage/settings";
-import { insertUserOnce } from "../storage/users";
+import { registerUser } from "../storage/users";
 import { presentTime } from "./present";
 import { callServer } from "./server";
 
 /**
- * Opens what belongs to one account on this phone. Every service takes the result as its first
- * argument. `onTokenRefused` runs when the server no longer accepts the login.
+ * An email's data stays under the id that it first had on this phone. So if the server comes to know
+ * the email by another id (the account was deleted from another phone, say), nothing is stranded.
+ */
+async function localIdOf(device, user) {
+  const note = localIdNote(device, user.email);
+  const knownId = await note.read();
+  if (!knownId) await note.write(user.id);
+  return knownId ?? user.id;
+}
+
+/**
+ * Opens what belongs to one account on this phone, for the services that work on its records.
+ * `onTokenRefused` runs when the server no longer accepts the login.
  */
 export async function openAccount(device, { token, user }, onTokenRefused) {
-  const database = await openDatabase(device.databases, user.id);
-  const settings = openSettings(device.settings, user.id);
+  const id = await localIdOf(device, user);
+  const database = await openDatabase(device.databases, id);
+  const settings = openSettings(device.keyValues, id);
   const reminderQueue = createQueue();
   let closing = null;
 
   const account = {
-    id: user.id,
+    id,
+    authSubject: user.id,
     email: user.email,
     device,
     database,
     settings,
     isOpen: () => closing === null,
+
+    /** Work that sign-out cut short fails as a matter of course, so that is not reported. */
+    reportFault(error) {
+      if (account.isOpen()) device.reportError(error);
+    },
 
     scheduleReminders: (reminders) =>
       reminderQueue.inTurn(() => device.reminders.replaceAll(reminders)),
@@ -42,8 +61,8 @@ export async function openAccount(device, { token, user }, onTokenRefused) {
   };
 
   try {
-    await insertUserOnce(database, {
-      id: device.newId(),
+    await registerUser(database, {
+      id,
       authSubject: user.id,
       email: user.email,
       displayName: user.email.split("@")[0],

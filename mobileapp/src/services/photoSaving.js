@@ -35,7 +35,7 @@ async function storeMeal(account, row, smallCopy) {
  * full disk, stops it and leaves the remaining rows as they were, ready for another try.
  */
 export async function savePhotos(account, rows, { onRow, signal }) {
-  const { photos, reportError } = account.device;
+  const { photos } = account.device;
   const result = { added: 0, withoutPicture: 0, duplicates: 0, hasFailed: false };
   try {
     for (const row of rows) {
@@ -50,7 +50,7 @@ export async function savePhotos(account, rows, { onRow, signal }) {
       await photos.discardCopy(row.uri);
     }
   } catch (error) {
-    if (account.isOpen()) reportError(error);
+    account.reportFault(error);
     result.hasFailed = true;
   }
   return result;

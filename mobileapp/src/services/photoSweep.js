@@ -2,7 +2,7 @@ import { readNamesWithoutMeal } from "../storage/meals";
 
 /** Deletes what a killed import or delete left behind. Run it only while no import is open. */
 export async function sweepPhotos(account) {
-  const { photos, reportError } = account.device;
+  const { photos } = account.device;
   try {
     await photos.discardAllCopies();
     const names = await photos.listNames(account.id);
@@ -11,6 +11,6 @@ export async function sweepPhotos(account) {
     }
   } catch (error) {
     // The next launch tries again.
-    if (account.isOpen()) reportError(error);
+    account.reportFault(error);
   }
 }

@@ -1,21 +1,24 @@
 const DEFAULT_TIMEOUT_MS = 10_000;
 
-const KINDS_BY_STATUS = { 400: "rejected", 401: "unauthorised", 413: "rejected", 429: "limited" };
+const KINDS_BY_STATUS = { 400: "rejected", 401: "unauthorised", 413: "rejected" };
 
 /**
  * `kind` is one of:
  * - "unavailable": no answer in time, no network, or a fault on the server. Worth another try.
  * - "unauthorised": a wrong code, or a token that is no longer valid.
- * - "limited": too many calls. `retryAfterSeconds` says how long to wait, if the server did.
+ * - "limited": too many calls. `retryAfterSeconds` says how long to wait.
  * - "rejected": the server will not take this request. `field` may name the cause.
  */
 export class ServerError extends Error {
   constructor(response) {
-    const kind = KINDS_BY_STATUS[response?.status] ?? "unavailable";
+    const { field, retryAfterSeconds } = response?.data ?? {};
+    const kind = retryAfterSeconds
+      ? "limited"
+      : (KINDS_BY_STATUS[response?.status] ?? "unavailable");
     super(`The call to the server failed: ${kind}`);
     this.kind = kind;
-    this.field = response?.data?.field;
-    this.retryAfterSeconds = response?.data?.retryAfterSeconds;
+    this.field = field;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 

@@ -1,9 +1,11 @@
 import { clearLogin, readLogin, writeLogin } from "../storage/login";
+import { createQueue } from "../storage/queue";
 import { openAccount } from "./account";
 import {
   beginDeletion,
   deleteFromServer,
   finishDeletion,
+  readBegunDeletion,
   removeTraces,
   settleServerDeletion,
 } from "./deletion";
@@ -15,33 +17,29 @@ import { callServer } from "./server";
  * during a deletion, which has to finish before anyone signs in.
  */
 export function createSessionKeeper(device, onChange) {
+  const queue = createQueue();
   let account = null;
 
-  async function resume() {
+  async function reopen() {
+    await account?.close().catch(device.reportError);
+    account = null;
+    let deletion = null;
     try {
+      deletion = await readBegunDeletion(device);
+      if (deletion) await finishDeletion(device, deletion);
+
       const login = await readLogin(device);
       if (login) account = await openAccount(device, login, end);
       else await removeTraces(device).catch(device.reportError);
       return account ? { status: "signedIn", account } : { status: "signedOut" };
     } catch (error) {
       device.reportError(error);
-      return { status: "unreadable" };
+      return { status: "unreadable", isHalfDeleted: deletion !== null };
     }
   }
 
   /** Makes the session what storage says it is. Runs at launch and after every change. */
-  async function restore() {
-    await account?.close().catch(device.reportError);
-    account = null;
-    try {
-      await finishDeletion(device);
-    } catch (error) {
-      device.reportError(error);
-      onChange({ status: "unreadable", isHalfDeleted: true });
-      return;
-    }
-    onChange(await resume());
-  }
+  const restore = () => queue.inTurn(async () => onChange(await reopen()));
 
   /** Forgets the login and leaves the account's data on the phone. */
   async function end() {

@@ -1,19 +1,19 @@
 const STORED_USER = "signedInUser";
 const STORED_TOKEN = "sessionToken";
 
-export async function writeLogin({ settings, secrets }, { token, user }) {
+export async function writeLogin({ keyValues, secrets }, { token, user }) {
   await secrets.setItem(STORED_TOKEN, token);
-  await settings.setItem(STORED_USER, JSON.stringify(user));
+  await keyValues.setItem(STORED_USER, JSON.stringify(user));
 }
 
-export async function clearLogin({ settings, secrets }) {
-  await settings.removeItem(STORED_USER);
+export async function clearLogin({ keyValues, secrets }) {
+  await keyValues.removeItem(STORED_USER);
   await secrets.removeItem(STORED_TOKEN);
 }
 
 /** `{ token, user }`, or null when signed out. */
 export async function readLogin(device) {
-  const user = JSON.parse(await device.settings.getItem(STORED_USER));
+  const user = JSON.parse(await device.keyValues.getItem(STORED_USER));
   const token = await device.secrets.getItem(STORED_TOKEN);
   if (user && token) return { token, user };
   // On iOS the token outlives a reinstall, while the user does not.

@@ -1,10 +1,11 @@
 // Each account has a database of its own, so this table holds one row.
 
-export const insertUserOnce = (database, user) =>
+export const registerUser = (database, user) =>
   database.run(
     `INSERT INTO users (id, authSubject, email, displayName, timezone, createdAt)
      VALUES (?, ?, ?, ?, ?, ?)
-     ON CONFLICT (authSubject) DO NOTHING`,
+     ON CONFLICT (id) DO UPDATE SET authSubject = excluded.authSubject
+     WHERE authSubject <> excluded.authSubject`,
     [user.id, user.authSubject, user.email, user.displayName, user.timezone, user.createdAt],
   );
 

@@ -1,6 +1,5 @@
 import { createApi } from "@reduxjs/toolkit/query/react";
 import Refusal from "../services/Refusal";
-import ClosedError from "../storage/ClosedError";
 
 /**
  * An endpoint's `query` returns a function of the open account, which runs here. Its error is
@@ -11,9 +10,8 @@ async function runOnAccount(job, { extra: account }) {
     return { data: (await job(account)) ?? null };
   } catch (error) {
     if (error instanceof Refusal) return { error: { refusal: error.message } };
-    if (error instanceof ClosedError) return { error: { isFault: false } };
-    account.device.reportError(error);
-    return { error: { isFault: true } };
+    account.reportFault(error);
+    return { error: { isFault: account.isOpen() } };
   }
 }
 
@@ -22,6 +20,7 @@ async function runOnAccount(job, { extra: account }) {
 export const api = createApi({
   baseQuery: runOnAccount,
   tagTypes: ["User", "Sleep", "DayMarks", "Meals", "Weight", "Scores", "Sync", "Habits", "Coach"],
+  // Storage is quick to read again, so nothing is kept for a screen that has closed.
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });

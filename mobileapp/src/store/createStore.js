@@ -21,6 +21,7 @@ export function createStore(account, onFailedWrite) {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware, watchWrites),
+    // Batching would hold updates back on a timer, which can outlive the store.
     enhancers: (defaults) => defaults({ autoBatch: false }),
   });
 }

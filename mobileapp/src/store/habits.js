@@ -70,3 +70,13 @@ export const askToRemind =
     const { data } = await dispatch(reread);
     return data?.areAllowed;
   };
+
+export const scheduleReminders = (reminders) => async (dispatch, getState, account) => {
+  try {
+    await account.scheduleReminders(reminders);
+    return { isFault: false };
+  } catch (error) {
+    account.reportFault(error);
+    return { isFault: account.isOpen() };
+  }
+};

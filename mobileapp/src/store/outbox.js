@@ -12,12 +12,11 @@ export const sendNext = createAsyncThunk(
       if (status) dispatch(api.util.invalidateTags(["Coach"]));
       return status;
     } catch (error) {
-      if (error.retryAfterSeconds) {
+      if (error.kind === "limited") {
         const liftsAt = account.device.clock.now() + error.retryAfterSeconds * 1000;
         return rejectWithValue({ kind: "limited", liftsAt });
       }
-      const isFault = account.isOpen() && !(error instanceof ServerError);
-      if (isFault) account.device.reportError(error);
+      if (!(error instanceof ServerError)) account.reportFault(error);
       return rejectWithValue({ kind: "unavailable" });
     }
   },

@@ -103,7 +103,7 @@ test("a signed-in app opens offline", async () => {
 
 test("a token that outlived a reinstall is thrown away", async () => {
   const phone = await startApp();
-  phone.device.settings.values.clear();
+  phone.device.keyValues.values.clear();
   await phone.launch();
   await screen.findByLabelText("Email");
   expect(phone.device.secrets.values.size).toBe(0);

@@ -43,3 +43,12 @@ test("a token that the server refuses also stops the reminders", async () => {
   await expect(account.callServer({ url: "/coach/messages" })).rejects.toThrow("unauthorised");
   expect(device.reminders.scheduled).toEqual([]);
 });
+
+test("two tries at once to open the account leave no connection open after sign-out", async () => {
+  const open = jest.spyOn(device.databases, "open");
+  await Promise.all([session.restore(), session.restore()]);
+  await session.signOut();
+  const connections = await Promise.all(open.mock.results.map(({ value }) => value));
+  const reads = await Promise.allSettled(connections.map((each) => each.getAllAsync("SELECT 1")));
+  expect(reads.map(({ status }) => status)).toEqual(["rejected", "rejected"]);
+});

@@ -32,12 +32,12 @@ export async function fillAccount(account) {
 }
 
 /** Every file, stored value and reminder that the app has on the phone. */
-export const everythingOn = ({ databases, photos, reminders, secrets, settings, sharing }) => [
+export const everythingOn = ({ databases, photos, reminders, secrets, keyValues, sharing }) => [
   ...readdirSync(databases.folder),
   ...(existsSync(sharing.folder) ? readdirSync(sharing.folder) : []),
   ...photos.storedFiles(),
   ...photos.copiesLeft(),
-  ...settings.values.keys(),
+  ...keyValues.values.keys(),
   ...secrets.values.keys(),
   ...reminders.scheduled,
 ];

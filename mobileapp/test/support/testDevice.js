@@ -41,6 +41,7 @@ export function createTestDevice({
     health: createTestHealth(),
     hideSplash() {},
     http: axios.create({ proxy: false }),
+    keyValues: createTestKeyValues(),
     links: {
       opened,
       open: async (url) => opened.push(url),
@@ -53,7 +54,6 @@ export function createTestDevice({
     // A logged error fails the test. One that expects a fault replaces this.
     reportError: (error) => console.error(error),
     secrets: createTestKeyValues(),
-    settings: createTestKeyValues(),
     sharing: createTestSharing(path.join(folder, "exports")),
     timePicker,
   };

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 import { toastProblem } from "../../components/ui/Toasts";
+import { FREE_SPACE_ADVICE } from "../../constants/advice";
 import { useDevice } from "../../context/DeviceContext";
 import { useSession } from "../../context/SessionContext";
 import useConfirm from "../../hooks/useConfirm";
-import { ServerError } from "../../services/server";
 import { shareExport } from "../../store/exportData";
 
 const QUESTIONS = {
@@ -36,9 +36,9 @@ const FAILURES = {
   deleteAccount: "Couldn't delete your account",
 };
 
+// Only a failed call to the server has a kind.
 function adviceFor(error) {
-  if (!(error instanceof ServerError))
-    return "Check that your phone has free space, then try again.";
+  if (!error.kind) return FREE_SPACE_ADVICE;
   if (error.kind === "unauthorised") return "Sign in again, then delete it from Settings.";
   return "The server can't be reached, so nothing was deleted from this phone. Try again later.";
 }
@@ -58,7 +58,7 @@ export default function useAccountActions() {
     try {
       await jobs[name]();
     } catch (error) {
-      if (!(error instanceof ServerError)) device.reportError(error);
+      if (!error.kind) device.reportError(error);
       toastProblem(FAILURES[name], adviceFor(error));
     }
     setRunning(null);

@@ -6,6 +6,7 @@ import TextField from "../../components/ui/TextField";
 import { toastDone } from "../../components/ui/Toasts";
 import { useSession } from "../../context/SessionContext";
 import useStyles from "../../hooks/useStyles";
+import { toPlainDigits } from "../../rules/digits";
 import ResendButton from "./ResendButton";
 import useSignInCall from "./useSignInCall";
 
@@ -23,7 +24,7 @@ export default function CodeScreen({ navigation, route }) {
 
   // No maxLength on the field: it would cut a pasted " 123 456" short.
   function enterCode(text) {
-    const digits = text.replace(/\D/g, "").slice(0, CODE_DIGITS);
+    const digits = toPlainDigits(text).replace(/\D/g, "").slice(0, CODE_DIGITS);
     setCode(digits);
     if (digits.length === CODE_DIGITS && digits !== code) submit(digits);
   }

@@ -2,6 +2,8 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Button from "../../components/ui/Button";
 import MessageCard from "../../components/ui/MessageCard";
 import Page from "../../components/ui/Page";
+import { toastProblem } from "../../components/ui/Toasts";
+import { useDevice } from "../../context/DeviceContext";
 import { useSession } from "../../context/SessionContext";
 
 const UNOPENED = {
@@ -18,11 +20,19 @@ const HALF_DELETED = {
 
 export default function UnreadableScreen({ onRetry }) {
   const { signOut, isHalfDeleted } = useSession();
+  const { reportError } = useDevice();
+
+  const leave = () =>
+    signOut().catch((error) => {
+      reportError(error);
+      toastProblem("Couldn't sign you out");
+    });
+
   return (
     <Page kind="plain" title="Daykeel">
       <MessageCard icon={TriangleAlert} {...(isHalfDeleted ? HALF_DELETED : UNOPENED)}>
         <Button label="Try again" onPress={() => onRetry()} />
-        {!isHalfDeleted && <Button label="Sign out" kind="plain" onPress={() => signOut()} />}
+        {!isHalfDeleted && <Button label="Sign out" kind="plain" onPress={leave} />}
       </MessageCard>
     </Page>
   );

@@ -13,7 +13,7 @@ function waitText(seconds) {
 
 /** What to tell the user when asking for a code, or signing in with one, failed. */
 export function signInProblem(error) {
-  if (error.retryAfterSeconds) {
+  if (error.kind === "limited") {
     return `Too many tries. Wait ${waitText(error.retryAfterSeconds)}, then try again.`;
   }
   return FIELD_PROBLEMS[error.field] ?? "Sign-in failed, try again";

@@ -2,9 +2,10 @@ import Button from "../../../components/ui/Button";
 import Meter from "../../../components/ui/Meter";
 import ProblemText from "../../../components/ui/ProblemText";
 import Text from "../../../components/ui/Text";
+import { FREE_SPACE_ADVICE } from "../../../constants/advice";
 import { countOf } from "../../../rules/format";
 
-const SAVE_FAILED = "Couldn't save these. Check that your phone has free space, then try again.";
+const SAVE_FAILED = `Couldn't save these. ${FREE_SPACE_ADVICE}`;
 
 const stayingText = (count) =>
   count === 1
