@@ -37,6 +37,7 @@ module.exports = {
   plugins: [
     // Expo applies the first plugin last.
     require.resolve("./plugins/withoutPush"),
+    require.resolve("./plugins/withoutBackup"),
     ["expo-build-properties", { android: { minSdkVersion: 26 } }],
     [
       "expo-image-picker",
@@ -47,6 +48,8 @@ module.exports = {
         microphonePermission: false,
       },
     ],
+    // The app is in English, and mirroring would turn the labels of its charts round.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-notifications",
       { icon: require.resolve("./assets/notification-icon.png"), color: mark.ground },

@@ -11,16 +11,19 @@ export const useAsk = () => useContext(DialogContext);
 
 export function DialogProvider({ children }) {
   const [dialog, setDialog] = useState(null);
-  const asked = useRef(0);
+  const asked = useRef({ count: 0 });
 
   const ask = useCallback(async (Component, props) => {
     Keyboard.dismiss();
-    asked.current += 1;
-    const answer = await new Promise((resolve) => {
-      setDialog(<Component key={asked.current} {...props} onAnswer={resolve} />);
+    // One dialog shows at a time, so a new one backs out of the last.
+    asked.current.answer?.(null);
+    const count = asked.current.count + 1;
+    const result = await new Promise((answer) => {
+      asked.current = { count, answer };
+      setDialog(<Component key={count} {...props} onAnswer={answer} />);
     });
-    setDialog(null);
-    return answer;
+    if (asked.current.count === count) setDialog(null);
+    return result;
   }, []);
 
   return (

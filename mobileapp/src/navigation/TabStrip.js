@@ -3,7 +3,7 @@ import Clock from "lucide-react-native/icons/clock";
 import House from "lucide-react-native/icons/house";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Utensils from "lucide-react-native/icons/utensils";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import Glyph from "../components/ui/Glyph";
 import Text from "../components/ui/Text";
 import TouchTarget from "../components/ui/TouchTarget";
@@ -17,6 +17,9 @@ const TAB_GLYPHS = {
   Habits: CircleCheck,
   Coach: MessageCircle,
 };
+
+// iOS has no role for a tab, and VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export default function TabStrip({ state, navigation, insets }) {
   const styles = useStyles(stylesFor);
@@ -34,8 +37,8 @@ export default function TabStrip({ state, navigation, insets }) {
         return (
           <TouchTarget
             key={route.key}
-            role="tab"
-            aria-label={route.name}
+            role={TAB_ROLE}
+            aria-label={TAB_ROLE === "tab" ? route.name : `${route.name} tab`}
             aria-selected={isOpen}
             onPress={() => open(route)}
             style={styles.tab}

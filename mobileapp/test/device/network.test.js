@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
+import { AppState } from "react-native";
 import network from "../../src/device/network";
 
 jest.mock("expo-network", () => ({
@@ -26,4 +27,13 @@ test("a change of network reaches the listener", () => {
   const [emit] = addNetworkStateListener.mock.lastCall;
   emit({ isConnected: false });
   expect(listener).toHaveBeenLastCalledWith(false);
+});
+
+test("the network is checked again when the app returns to the foreground", async () => {
+  const listener = jest.fn();
+  getNetworkStateAsync.mockResolvedValueOnce({ isConnected: false });
+  network.subscribe(listener);
+  const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
+  await onAppStateChange("active");
+  expect(listener.mock.calls).toEqual([[false], [true]]);
 });

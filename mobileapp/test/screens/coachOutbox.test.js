@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { openTab, setClock, signIn, tap } from "../support/actions";
+import { findTab, openTab, setClock, signIn, tap } from "../support/actions";
 import { storeTurns } from "../support/chatMessages";
 import { askCoach, startOnCoach, replyTo, setOnline, shownMessages } from "../support/coach";
 import { EMAIL } from "../support/startApp";
@@ -174,6 +174,6 @@ describe("the login", () => {
   test("a network error does not sign the user out", async () => {
     const phone = await leavePending("naps");
     await phone.launch();
-    expect(await screen.findByRole("tab", { name: "Coach" })).toBeOnTheScreen();
+    expect(await findTab("Coach")).toBeOnTheScreen();
   });
 });

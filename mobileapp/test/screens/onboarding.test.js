@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { finishOnboarding, setClock, signIn, tap, tick } from "../support/actions";
+import { findTab, finishOnboarding, setClock, signIn, tap, tick } from "../support/actions";
 import { EMAIL, setUpPhone, startApp } from "../support/startApp";
 
 async function launchAtOnboarding(clockSettings) {
@@ -47,5 +47,5 @@ test("onboarding is shown once", async () => {
   const phone = await launchAtOnboarding();
   await finishOnboarding();
   await phone.launch();
-  expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
+  expect(await findTab("Home")).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { finishOnboarding, setClock, signIn, tap, typeInto } from "../support/actions";
+import { findTab, finishOnboarding, setClock, signIn, tap, typeInto } from "../support/actions";
 import { EMAIL, setUpPhone, startApp } from "../support/startApp";
 import { TODAY } from "../support/testDevice";
 
@@ -98,7 +98,7 @@ test("a signed-in app opens offline", async () => {
   const phone = await startApp();
   phone.server.isReachable = false;
   await phone.launch();
-  expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
+  expect(await findTab("Home")).toBeOnTheScreen();
 });
 
 test("a token that outlived a reinstall is thrown away", async () => {

@@ -1,16 +1,26 @@
 // What a user does. Each waits for its control to appear.
 import { act, fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
-async function press(role, name) {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  // fireEventAsync would wait for the handler, which may itself be waiting for a dialog's answer.
-  await act(async () => void fireEvent.press(control));
+const find = (role, name) => screen.findByRole(role, { name, disabled: false });
+
+export const findTab = (name) =>
+  Platform.OS === "ios" ? find("button", `${name} tab`) : find("tab", name);
+
+// fireEventAsync would wait for the handler, which may itself be waiting for a dialog's answer.
+const press = (...controls) =>
+  act(async () => controls.forEach((control) => fireEvent.press(control)));
+
+export const tap = async (name) => press(await find("button", name));
+export const tick = async (name) => press(await find("checkbox", name));
+export const choose = async (name) => press(await find("radio", name));
+export const openTab = async (name) => press(await findTab(name));
+
+/** Two presses before the screen has been drawn again. */
+export async function doubleTap(name) {
+  const button = await find("button", name);
+  await press(button, button);
 }
-
-export const tap = (name) => press("button", name);
-export const tick = (name) => press("checkbox", name);
-export const choose = (name) => press("radio", name);
-export const openTab = (name) => press("tab", name);
 
 export async function flip(name) {
   const control = await screen.findByLabelText(name);
@@ -42,5 +52,5 @@ export async function finishOnboarding() {
   await tap("I understand");
   await tap("Next");
   await tap("Skip for now");
-  await screen.findByRole("tab", { name: "Home" });
+  await findTab("Home");
 }

@@ -1,7 +1,8 @@
-import { cleanupAsync, renderAsync, screen } from "@testing-library/react-native";
+import { cleanupAsync, renderAsync } from "@testing-library/react-native";
 import App from "../../src/App";
 import { createSessionKeeper } from "../../src/services/session";
 import { updateUser } from "../../src/storage/users";
+import { findTab } from "./actions";
 import { afterwards } from "./cleanUp";
 import { createTestDevice } from "./testDevice";
 import { startTestServer } from "./testServer";
@@ -42,6 +43,6 @@ export async function startApp({ seed, ...clockSettings } = {}) {
   const phone = await setUpPhone(clockSettings);
   await signInBeforehand(phone, seed);
   await phone.launch();
-  await screen.findByRole("tab", { name: "Home" });
+  await findTab("Home");
   return phone;
 }

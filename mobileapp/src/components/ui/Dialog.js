@@ -1,11 +1,12 @@
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import useStyles from "../../hooks/useStyles";
+import Button from "./Button";
 import Rise from "./Rise";
 import Text from "./Text";
 
-/** The centred frame of every dialog. Open one through useAsk. */
-export default function Dialog({ title, onDismiss, children }) {
+/** The centred frame of every dialog. Open one through useAsk. Its buttons stay in view. */
+export default function Dialog({ title, action, cancel = "Cancel", onDismiss, children }) {
   const styles = useStyles(stylesFor);
   const content = (
     <View style={styles.backdrop} onAccessibilityEscape={onDismiss}>
@@ -22,6 +23,10 @@ export default function Dialog({ title, onDismiss, children }) {
           </Text>
           {children}
         </ScrollView>
+        <View style={styles.buttons}>
+          {action}
+          <Button label={cancel} kind="plain" onPress={onDismiss} />
+        </View>
       </Rise>
     </View>
   );
@@ -50,5 +55,6 @@ const stylesFor = ({ colors, space, radius }) => ({
     borderRadius: radius.hero,
     backgroundColor: colors.card,
   },
-  content: { gap: space.medium, padding: space.gutter },
+  content: { gap: space.medium, padding: space.gutter, paddingBottom: 0 },
+  buttons: { gap: space.tiny, paddingHorizontal: space.gutter, paddingVertical: space.medium },
 });

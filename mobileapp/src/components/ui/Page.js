@@ -7,6 +7,7 @@ import {
   useWindowDimensions,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import useFieldInView from "../../hooks/useFieldInView";
 import useStyles from "../../hooks/useStyles";
 import TitleBar from "./TitleBar";
 
@@ -27,6 +28,7 @@ export default function Page({
   const styles = useStyles(stylesFor);
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
+  const fieldInView = useFieldInView();
   const [height, setHeight] = useState(window.height);
 
   // An iOS sheet starts below the notch, and the keyboard is measured from the top of the screen.
@@ -46,6 +48,7 @@ export default function Page({
         {titleBar.title && <TitleBar kind={kind} {...titleBar} />}
         {scrolls ? (
           <ScrollView
+            {...fieldInView}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

@@ -5,11 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 import Toast from "react-native-toast-message";
 import useStyles from "../../hooks/useStyles";
+import useTheme from "../../hooks/useTheme";
 import Glyph from "./Glyph";
 import Text from "./Text";
-
-// Clears the tab bar and a page's footer button.
-const BOTTOM_OFFSET = 84;
 
 function show(type, title, detail) {
   Toast.show({ type, text1: title, text2: detail });
@@ -45,12 +43,14 @@ const CARDS = {
 
 export default function Toasts() {
   const insets = useSafeAreaInsets();
+  const { space } = useTheme();
+  // At the top, a toast is clear of the keyboard and of a form's buttons.
   const toasts = (
     <Toast
       config={CARDS}
       type="done"
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+
+      topOffset={insets.top + space.medium}
     />
   );
 

@@ -9,12 +9,14 @@ export default function WheelDialog({ title, Wheel, mode, value, onAnswer }) {
   const styles = useStyles(stylesFor);
   const [chosen, setChosen] = useState(value);
   return (
-    <Dialog title={title} onDismiss={() => onAnswer(null)}>
+    <Dialog
+      title={title}
+      action={<Button label={`Set ${mode}`} onPress={() => onAnswer(chosen)} />}
+      onDismiss={() => onAnswer(null)}
+    >
       <View style={styles.wheel}>
         <Wheel label={`Choose a ${mode}`} mode={mode} value={chosen} onChange={setChosen} />
       </View>
-      <Button label={`Set ${mode}`} onPress={() => onAnswer(chosen)} />
-      <Button label="Cancel" kind="plain" onPress={() => onAnswer(null)} />
     </Dialog>
   );
 }

@@ -101,7 +101,8 @@ export default function ChronotypeCard({ chronotype, eating }) {
 }
 
 const stylesFor = ({ colors, space }) => ({
-  dial: { marginHorizontal: -space.large },
+  // On a narrow phone the hour labels reach into the card's padding.
+  dial: { width: "112%", maxWidth: 320, alignSelf: "center" },
   dot: { width: 8, height: 8, borderRadius: 4 },
   range: { width: 14, height: 3, borderRadius: 2, backgroundColor: colors.onHero },
   certainty: { alignItems: "center", gap: space.small },

@@ -135,6 +135,6 @@ export default function Dial({ chronotype, eating, summary, children }) {
 }
 
 const stylesFor = () => ({
-  dial: { width: "100%", maxWidth: 320, aspectRatio: WIDTH / HEIGHT, alignSelf: "center" },
+  dial: { width: "100%", aspectRatio: WIDTH / HEIGHT },
   centre: { alignItems: "center", justifyContent: "center" },
 });

@@ -12,7 +12,6 @@ export default function HabitMenu({ habit, onAnswer }) {
         <Button label="Archive" kind="soft" onPress={() => onAnswer("archive")} />
       )}
       <Button label="Delete" kind="danger" onPress={() => onAnswer("remove")} />
-      <Button label="Cancel" kind="plain" onPress={() => onAnswer(null)} />
     </Dialog>
   );
 }

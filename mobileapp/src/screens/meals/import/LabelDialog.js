@@ -17,7 +17,6 @@ export default function LabelDialog({ value, onAnswer }) {
           onPress={() => onAnswer(label)}
         />
       ))}
-      <Button label="Cancel" kind="plain" onPress={() => onAnswer(null)} />
     </Dialog>
   );
 }
