@@ -13,7 +13,7 @@ const PICK_FAILED = {
 
 /** Two ways into the import: `pick` opens the picker, and `resume` takes up an interrupted pick. */
 export default function usePhotoPick() {
-  const { photos } = useDevice();
+  const { photos, reportError } = useDevice();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const [isPicking, setIsPicking] = useState(false);
@@ -22,7 +22,10 @@ export default function usePhotoPick() {
 
   async function importFrom(getPhotos) {
     setIsPicking(true);
-    const picked = await getPhotos().catch(() => null);
+    const picked = await getPhotos().catch((error) => {
+      reportError(error);
+      return null;
+    });
     setIsPicking(false);
 
     if (picked === null) {

@@ -11,12 +11,24 @@ export const MOST_PHOTOS = 50;
 
 export const startRows = (photos) => photos.map((photo) => ({ ...photo, status: "unread" }));
 
+export const isSamePhoto = (a, b) => a.hash === b.hash || (a.shot !== null && a.shot === b.shot);
+
+export const repeatsOf = (row, rows) =>
+  rows.filter((other) => other.status === "repeat" && isSamePhoto(row, other));
+
 /** The reducer of the rows. Each change is a row's `uri` and its new fields. */
-export const changeRows = (rows, changes) =>
-  rows.map((row) => {
-    const change = changes.find(({ uri }) => uri === row.uri);
+export function changeRows(rows, changes) {
+  const changeTo = (row) => changes.find(({ uri }) => uri === row.uri);
+  // When a photo is dropped, the next copy of it in the pick takes its place.
+  const successors = rows
+    .filter((row) => row.status === "open" && changeTo(row)?.status === "dropped")
+    .map((row) => repeatsOf(row, rows)[0]);
+
+  return rows.map((row) => {
+    const change = successors.includes(row) ? { status: "open" } : changeTo(row);
     return change ? { ...row, ...change } : row;
   });
+}
 
 /** `origin` is "photo", "name", "edit" or "user". */
 export const timeSet = ({ uri }, takenAt, origin, now) => ({

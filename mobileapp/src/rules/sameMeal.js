@@ -16,7 +16,7 @@ export function findExtraShots(rows, savedMeals) {
       (meal) => Math.abs(meal.instant - row.instant) <= SAME_MEAL_MINUTES * MINUTE_MS,
     );
     if (sameMeal) extraShots.set(row.uri, sameMeal.takenAt);
-    meals.push(row);
+    else meals.push(row);
   }
   return extraShots;
 }

@@ -12,8 +12,9 @@ const TAG_OFFSET = /^([+-])(\d\d?)(?::?([0-5]\d))?$/;
 const NAME_DATE = /(?:^|\D)(\d{4})([-_.]?)(\d\d)\2(\d\d)(.*)/;
 // _190530, perhaps with milliseconds.
 const PACKED_CLOCK = /^[-_ T]?(\d\d)(\d\d)(\d\d)(?:\d{3})?(?!\d)/;
-// _19-05-30, or " at 7.05.30 PM".
-const SPACED_CLOCK = /^(?: at |[-_ T])(\d\d?)[-_.:](\d\d)[-_.:](\d\d)(?!\d)(?:\s?([AP]M)\b)?/i;
+// _19-05-30, or " at 7.05.30 PM", or with "p.m.".
+const SPACED_CLOCK =
+  /^(?: at |[-_ T])(\d\d?)[-_.:](\d\d)[-_.:](\d\d)(?!\d)(?:\s?([AP])\.?\s?M\b)?/i;
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/i;
 
 /** Null for a year that no photo has, and for what a calendar or clock lacks, such as 30 February. */
@@ -49,7 +50,7 @@ export function readTagTime(timeText = "", offsetText) {
 function readNameClock(date, text) {
   const [, hour, minute, second, half] = PACKED_CLOCK.exec(text) ?? SPACED_CLOCK.exec(text) ?? [];
   if (!hour) return null;
-  const afternoon = half?.toUpperCase() === "PM" ? 12 : 0;
+  const afternoon = half?.toUpperCase() === "P" ? 12 : 0;
   return realWallTime(date, half ? (hour % 12) + afternoon : hour, minute, second);
 }
 

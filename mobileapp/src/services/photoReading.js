@@ -1,4 +1,4 @@
-import { timeSet } from "../rules/importRows";
+import { isSamePhoto, timeSet } from "../rules/importRows";
 import { readPhotoTime } from "../rules/photoTime";
 import { isPhotoSaved, readMealsAround } from "../storage/meals";
 import { presentTime } from "./present";
@@ -8,8 +8,6 @@ import { loadDayStart } from "./wakingDay";
 const LARGEST_MEGABYTES = 100;
 
 const failed = (problem) => ({ status: "failed", problem });
-
-const isSamePhoto = (a, b) => a.hash === b.hash || (a.shot !== null && a.shot === b.shot);
 
 async function statusOf({ database }, photo, earlierRows) {
   if (await isPhotoSaved(database, photo)) return "duplicate";

@@ -3,6 +3,15 @@ import { presentTime } from "./present";
 
 const STORED_SIDE_PIXELS = 1280;
 
+/** Null if neither the photo nor any other copy of it in the pick can be decoded. */
+async function shrinkAnyCopy(photos, row) {
+  for (const { uri } of [row, ...row.repeats]) {
+    const smallCopy = await photos.shrink(uri, STORED_SIDE_PIXELS);
+    if (smallCopy) return smallCopy;
+  }
+  return null;
+}
+
 /**
  * False if the database refused the meal as a duplicate. The file is in place before its meal, so
  * a kill between the two leaves only a spare file, which the next launch sweeps away.
@@ -39,7 +48,7 @@ export async function savePhotos(account, rows, { onRow, signal }) {
   const result = { added: 0, withoutPicture: 0, duplicates: 0, hasFailed: false };
   try {
     for (const row of rows) {
-      const smallCopy = await photos.shrink(row.uri, STORED_SIDE_PIXELS);
+      const smallCopy = await shrinkAnyCopy(photos, row);
       // Leaving the import deletes the picker's copies, which must not pass for a broken picture.
       if (signal.aborted) break;
 

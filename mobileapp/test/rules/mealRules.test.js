@@ -46,6 +46,11 @@ describe("an extra shot", () => {
     expect(findExtraShots(rowsAt("12:31", "12:42"), []).size).toBe(0);
   });
 
+  test("is measured from a photo that is kept, so that grazing is not all one meal", () => {
+    const found = findExtraShots(rowsAt("12:00", "12:09", "12:18", "12:27"), []);
+    expect([...found.keys()]).toEqual(["12:09", "12:27"]);
+  });
+
   test("may come before a saved meal", () => {
     const found = findExtraShots(rowsAt("12:25"), [{ takenAt: at("12:31") }]);
     expect(found.get("12:25")).toBe(at("12:31"));

@@ -84,6 +84,7 @@ test("the user is told of a meal that was saved without its picture", async () =
 
 test("a pick that fails whole can be tried again", async () => {
   const { device } = await startOnMeals();
+  device.reportError = () => {};
   device.photos.answers.push(new Error("Failed to read the image"), [await lunchPhoto()]);
   await tap("Import photos");
   await screen.findByText("Couldn't open those photos");

@@ -3,6 +3,7 @@ import { choose, tap } from "../support/actions";
 import { giveTime, startOnPreview } from "../support/mealActions";
 import { storeMeals } from "../support/meals";
 import {
+  cutOff,
   dinnerPhoto,
   lunchPhoto,
   makePhoto,
@@ -121,4 +122,25 @@ test("the result counts the meals added and the duplicates skipped", async () =>
   await tap("Save 1 meal");
   expect(await screen.findByText("1 meal added")).toBeOnTheScreen();
   expect(screen.getByText("2 duplicates skipped")).toBeOnTheScreen();
+});
+
+describe("of two copies of one shot", () => {
+  const shot = {
+    Model: "Pixel 9",
+    DateTimeOriginal: "2027:03:16 12:31:00",
+    SubSecTimeOriginal: "25",
+  };
+
+  test("the second can be saved once the first is dropped", async () => {
+    const phone = await startOnPreview([await makePhoto(shot), await makePhoto(shot)]);
+    await tap("Drop photo: Tue 16 Mar, 12:31");
+    expect(await saveAndRead(phone, "Save 1 meal")).toHaveLength(1);
+  });
+
+  test("the whole one gives the picture when the first is cut off", async () => {
+    const phone = await startOnPreview([cutOff(await makePhoto(shot)), await makePhoto(shot)]);
+    expect(await saveAndRead(phone, "Save 1 meal")).toMatchObject([
+      { photoName: expect.any(String) },
+    ]);
+  });
 });

@@ -20,7 +20,7 @@ export const previewFiles = async (account, files) =>
 export const saveRows = (account, rows, { signal } = new AbortController()) =>
   savePhotos(
     account,
-    rows.map((row) => ({ ...row, label: null })),
+    rows.map((row) => ({ ...row, label: null, repeats: [] })),
     { onRow() {}, signal },
   );
 

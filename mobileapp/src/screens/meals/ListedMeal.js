@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import Utensils from "lucide-react-native/icons/utensils";
 import { View } from "react-native";
 import IconTile from "../../components/ui/IconTile";
-import Spread from "../../components/ui/Spread";
 import Text from "../../components/ui/Text";
 import TouchTarget from "../../components/ui/TouchTarget";
 import { usePresent } from "../../context/PresentContext";
@@ -41,16 +40,16 @@ export default function ListedMeal({ meal, wakingDate }) {
         <IconTile icon={Utensils} size={PICTURE_SIZE} />
       )}
       <View style={styles.words}>
-        <Spread>
-          <Text variant="strong">{label}</Text>
-          <Text variant="strong">{time}</Text>
-        </Spread>
+        <Text variant="strong" numberOfLines={2}>
+          {label}
+        </Text>
         {notes && (
           <Text variant="caption" color="quiet" numberOfLines={2}>
             {notes}
           </Text>
         )}
       </View>
+      <Text variant="strong">{time}</Text>
     </TouchTarget>
   );
 }

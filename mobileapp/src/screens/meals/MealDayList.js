@@ -4,7 +4,7 @@ import Loaded from "../../components/ui/Loaded";
 import MessageCard from "../../components/ui/MessageCard";
 import { usePresent } from "../../context/PresentContext";
 import useStyles from "../../hooks/useStyles";
-import { wakingToday } from "../../rules/wakingDay";
+import { wakingDateOf } from "../../rules/wakingDay";
 import { useMealPagesInfiniteQuery } from "../../store/meals";
 import DayOfMeals from "./DayOfMeals";
 
@@ -23,7 +23,7 @@ export default function MealDayList({ header }) {
       data={days}
       keyExtractor={(day) => day.date}
       renderItem={({ item }) => (
-        <DayOfMeals {...item} today={wakingToday(thisHour, pages[0].dayStart)} />
+        <DayOfMeals {...item} today={wakingDateOf(thisHour, pages[0].dayStart)} />
       )}
       initialNumToRender={DAYS_ON_FIRST_SCREEN}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}

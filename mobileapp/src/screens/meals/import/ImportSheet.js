@@ -7,7 +7,7 @@ import { usePresent } from "../../../context/PresentContext";
 import useLeaveGuard from "../../../hooks/useLeaveGuard";
 import useStyles from "../../../hooks/useStyles";
 import { countOf } from "../../../rules/format";
-import { datesIn, groupRows, labelOf } from "../../../rules/importRows";
+import { datesIn, groupRows, labelOf, repeatsOf } from "../../../rules/importRows";
 import { useImportSurroundingsQuery } from "../../../store/photoImport";
 import ImportFooter from "./ImportFooter";
 import ImportGroups from "./ImportGroups";
@@ -34,7 +34,13 @@ export default function ImportSheet({ route }) {
   async function saveReady() {
     const { dayStart } = surroundings.data;
     setHasFailed(false);
-    const result = await save(ready.map((row) => ({ ...row, label: labelOf(row, dayStart) })));
+    const result = await save(
+      ready.map((row) => ({
+        ...row,
+        label: labelOf(row, dayStart),
+        repeats: repeatsOf(row, rows),
+      })),
+    );
     if (!result) return;
     setHasFailed(result.hasFailed);
     if (result.added > 0 || !result.hasFailed) toastDone(...resultWords(result, skippedCount));
