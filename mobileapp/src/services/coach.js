@@ -1,4 +1,5 @@
 import { findPaper, pickEvidence } from "../rules/evidence";
+import { RHYTHMS } from "../rules/scores";
 import { dateOf } from "../rules/time";
 import {
   insertQuestion,
@@ -19,7 +20,10 @@ const REPLY_TIMEOUT_MS = 70_000;
 /** The newest `count` messages, newest first, each with the papers that it cites. */
 export async function loadThread({ database }, count) {
   const messages = await readNewestMessages(database, count);
-  return messages.map((message) => ({ ...message, citations: message.citations.map(findPaper) }));
+  return messages.map((message) => ({
+    ...message,
+    citations: message.citations.map(findPaper).filter(Boolean),
+  }));
 }
 
 export const loadConsent = async ({ settings }) => Boolean((await settings.read()).coachConsentAt);
@@ -35,7 +39,8 @@ export async function queueQuestion({ database, device }, text) {
 /** All that leaves the phone for one question. */
 export async function buildRequest(account, text) {
   const now = presentTime(account.device);
-  const { daily, leastSteady } = await loadScores(account, now);
+  const { daily, current, leastSteady } = await loadScores(account, now);
+  const weakest = leastSteady ?? RHYTHMS.find((rhythm) => current[rhythm].score !== null);
   const { label, socialJetlagHours = null } = await loadChronotype(account, dateOf(now));
   return {
     text,
@@ -43,7 +48,9 @@ export async function buildRequest(account, text) {
     chronotype: label,
     socialJetlagHours,
     history: await readHistory(account.database, HISTORY_MESSAGES),
-    evidence: pickEvidence(text, { leastSteady, socialJetlagHours }).map(({ id }) => ({ id })),
+    evidence: pickEvidence(text, { leastSteady: weakest, socialJetlagHours }).map(({ id }) => ({
+      id,
+    })),
   };
 }
 
@@ -78,4 +85,10 @@ export async function sendOldestPending(account) {
     await writeMessageStatus(account.database, question.id, "failed");
     return "failed";
   }
+}
+
+/** Lets later questions past one that the coach keeps failing on. */
+export async function giveUpOldestPending({ database }) {
+  const question = await readOldestPending(database);
+  if (question) await writeMessageStatus(database, question.id, "failed");
 }

@@ -1,6 +1,7 @@
 import { dateOf } from "../rules/time";
 import { readJsonPage, readTables } from "../storage/jsonPages";
 import { presentTime } from "./present";
+import { loadScores } from "./scores";
 
 // Raise it when a field is renamed, removed or changes meaning. See docs/data-and-privacy.md.
 const FORMAT_VERSION = 1;
@@ -29,6 +30,7 @@ async function writeTables(transaction, file) {
 export async function exportData(account) {
   const { database, device, settings } = account;
   const exportedAt = presentTime(device);
+  await loadScores(account, exportedAt);
   const settingsJson = JSON.stringify(await settings.read());
 
   // One transaction, so that a sync cannot change the rows midway and sign-out waits for the end.

@@ -41,7 +41,10 @@ export async function loadScores(account, now) {
   const firstDate = addDays(today, 1 - LINE_DAYS - SCORE_DAYS);
   const scores = scoresEnding(await loadRhythmRecords(account, firstDate, today), today, LINE_DAYS);
   const daily = scores.map(toDailyScore);
-  await writeDailyScores(account.database, daily, presentTime(account.device));
+  // The scores still show on a phone that is too full to save them.
+  await writeDailyScores(account.database, daily, presentTime(account.device)).catch(
+    account.reportFault,
+  );
 
   const current = scores.at(-1);
   return { daily, current, weekChange: changeInWeek(daily), leastSteady: leastSteady(current) };

@@ -1,4 +1,10 @@
-import { giveConsent, loadConsent, loadThread, queueQuestion } from "../services/coach";
+import {
+  giveConsent,
+  giveUpOldestPending,
+  loadConsent,
+  loadThread,
+  queueQuestion,
+} from "../services/coach";
 import { api } from "./api";
 
 export const coachApi = api.injectEndpoints({
@@ -9,6 +15,10 @@ export const coachApi = api.injectEndpoints({
     }),
     queueQuestion: build.mutation({
       query: (text) => (account) => queueQuestion(account, text),
+      invalidatesTags: ["Coach"],
+    }),
+    giveUpQuestion: build.mutation({
+      query: () => giveUpOldestPending,
       invalidatesTags: ["Coach"],
     }),
     coachConsent: build.query({
@@ -25,6 +35,7 @@ export const coachApi = api.injectEndpoints({
 export const {
   useThreadQuery,
   useQueueQuestionMutation,
+  useGiveUpQuestionMutation,
   useCoachConsentQuery,
   useGiveCoachConsentMutation,
 } = coachApi;

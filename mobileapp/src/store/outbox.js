@@ -59,7 +59,8 @@ export const outbox = createSlice({
         state.isSending = false;
         state.problem = problem;
       })
-      .addMatcher(coachApi.endpoints.queueQuestion.matchFulfilled, makeDue),
+      .addMatcher(coachApi.endpoints.queueQuestion.matchFulfilled, makeDue)
+      .addMatcher(coachApi.endpoints.giveUpQuestion.matchFulfilled, makeDue),
 });
 
 export const { retryAsked, networkReported } = outbox.actions;

@@ -75,6 +75,13 @@ describe("a message that did not get through", () => {
     expect(model.mock.calls.map(([{ text }]) => text)).toEqual(["naps", "tea"]);
   });
 
+  test("giving it up lets the next question through", async () => {
+    await leavePending("naps", "tea");
+    await tap("Don't send");
+    await screen.findByText("About tea");
+    expect(shownMessages()).toEqual(["You: naps", "You: tea", "Coach: About tea"]);
+  });
+
   test("its late reply goes under it, ahead of later questions", async () => {
     await leavePending("naps", "tea");
     await tap("Retry");

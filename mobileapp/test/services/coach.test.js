@@ -1,4 +1,6 @@
 import { messageBody } from "../../../backend/src/modules/coach/coach.validation";
+import { datesEnding } from "../../src/rules/dates";
+import { findPaper } from "../../src/rules/evidence";
 import {
   buildRequest,
   loadThread,
@@ -6,6 +8,7 @@ import {
   sendOldestPending,
 } from "../../src/services/coach";
 import { storeTurns } from "../support/chatMessages";
+import { storeMeals, timesOn } from "../support/meals";
 import { nightsEnding, storeSleep } from "../support/nights";
 import { openTestAccount } from "../support/testAccount";
 import { TODAY } from "../support/testDevice";
@@ -78,4 +81,18 @@ test("a question that the server rejects does not hold up the next", async () =>
     { text: "Second", status: "sent" },
     { text: "First", status: "failed" },
   ]);
+});
+
+test("a vague question gets papers on the only rhythm that has a score", async () => {
+  const account = await openTestAccount();
+  await storeMeals(account, timesOn(datesEnding(TODAY, 10), ["10:00"]));
+  const { evidence } = await buildRequest(account, "Why is my score low?");
+  expect(findPaper(evidence[0].id).tags).toContain("meal-timing");
+});
+
+test("a reply still opens after a paper that it cited has left the library", async () => {
+  const account = await openTestAccount();
+  await storeTurns(account, 1);
+  await account.database.run(`UPDATE chatMessages SET citations = '["withdrawn"]'`);
+  expect(await loadThread(account, 1)).toMatchObject([{ text: "Reply 1", citations: [] }]);
 });

@@ -5,6 +5,7 @@ import { updateSyncState } from "../../src/storage/syncState";
 import { fillAccount } from "../support/fillAccount";
 import { storeHabit } from "../support/habits";
 import { storeHeartRows } from "../support/heartRows";
+import { nightsEnding, storeSleep } from "../support/nights";
 import { openTestAccount } from "../support/testAccount";
 import { TODAY } from "../support/testDevice";
 
@@ -124,4 +125,9 @@ test("an export that outlives the sign-out is not shared", async () => {
   beforeEachPiece(account.close);
   await exportData(account);
   expect(sharing.shared).toEqual([]);
+});
+
+test("an export holds the scores as they stand now", async () => {
+  await storeSleep(account, nightsEnding(TODAY, 14, { weekday: ["23:00", "07:00"] }));
+  expect((await exported()).tables.dailyScores.at(-1)).toMatchObject({ date: TODAY, sleep: 100 });
 });

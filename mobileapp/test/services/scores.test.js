@@ -3,7 +3,7 @@ import { syncHealth } from "../../src/services/healthSync";
 import { loadScores } from "../../src/services/scores";
 import { connectedTo, heartSample } from "../support/health";
 import { march } from "../support/march";
-import { storeMeals } from "../support/meals";
+import { storeMeals, timesOn } from "../support/meals";
 import { nightsEnding, storeSleep } from "../support/nights";
 import { openTestAccount } from "../support/testAccount";
 import { TODAY } from "../support/testDevice";
@@ -14,10 +14,7 @@ const DATES = datesEnding("2027-03-17", 8);
 async function accountWithEightSteadyDays() {
   const account = await openTestAccount();
   await storeSleep(account, nightsEnding(DATES.at(-1), 8, { weekday: ["23:00", "07:00"] }));
-  await storeMeals(
-    account,
-    DATES.map((date) => `${date}T12:00:00+00:00`),
-  );
+  await storeMeals(account, timesOn(DATES, ["12:00"]));
   return account;
 }
 
@@ -53,4 +50,11 @@ test("HRV of another measure stays out of the score", async () => {
   health.records.hrv = [heartSample(march(17, "03:00"), 50)];
   await syncHealth(account);
   expect((await loadScores(account, NOON)).current.hrv.validDays).toBe(1);
+});
+
+test("the scores are still given when they cannot be saved", async () => {
+  const account = await accountWithEightSteadyDays();
+  account.device.reportError = () => {};
+  await account.database.run("PRAGMA query_only = ON");
+  expect((await loadScores(account, NOON)).current.total).toBe(100);
 });

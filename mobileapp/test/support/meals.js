@@ -8,3 +8,7 @@ export const storeMeals = (account, times) =>
       );
     }
   });
+
+/** Each of these clock times, such as "08:00", on each of these dates. */
+export const timesOn = (dates, clocks) =>
+  dates.flatMap((date) => clocks.map((clock) => `${date}T${clock}:00+00:00`));

@@ -32,11 +32,7 @@ export default function CoachTab() {
 
   const footer = (
     <>
-      {isOffline && (
-        <Notice title="Offline" icon={WifiOff}>
-          Connect to the internet to ask the coach.
-        </Notice>
-      )}
+      {isOffline && <Notice icon={WifiOff}>Offline</Notice>}
       <QuestionBox canType={!isOffline} canAsk={canAsk} onAsk={ask} />
     </>
   );

@@ -6,10 +6,12 @@ import { AccessibilityInfo } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import Notice from "../../components/ui/Notice";
 import Pill from "../../components/ui/Pill";
+import PillRow from "../../components/ui/PillRow";
 import { usePresent } from "../../context/PresentContext";
 import useTimeFormat from "../../hooks/useTimeFormat";
 import { clockOf } from "../../rules/time";
 import { timeInZone } from "../../rules/timeZone";
+import { useGiveUpQuestionMutation } from "../../store/coach";
 import { retryAsked, selectOutbox } from "../../store/outbox";
 import WritingBubble from "./WritingBubble";
 
@@ -21,6 +23,7 @@ export default function OutboxStatus() {
   const { isOnline, problem } = useSelector(selectOutbox);
   const { timeZone } = usePresent();
   const { clockText } = useTimeFormat();
+  const [giveUp] = useGiveUpQuestionMutation();
   const title = PROBLEM_TITLES[problem?.kind];
 
   useEffect(() => {
@@ -39,11 +42,14 @@ export default function OutboxStatus() {
     );
   }
 
-  const retry = (
-    <Pill label="Retry" tone="solid" icon={RotateCw} onPress={() => dispatch(retryAsked())} />
+  const choices = (
+    <PillRow>
+      <Pill label="Retry" tone="solid" icon={RotateCw} onPress={() => dispatch(retryAsked())} />
+      <Pill label="Don't send" onPress={() => giveUp()} />
+    </PillRow>
   );
   return (
-    <Notice title={title} tone="amber" icon={CloudAlert} action={retry}>
+    <Notice title={title} tone="amber" icon={CloudAlert} action={choices}>
       Your message is saved.
     </Notice>
   );

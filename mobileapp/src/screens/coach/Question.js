@@ -1,6 +1,8 @@
 import { View } from "react-native";
+import { useSelector } from "react-redux";
 import Text from "../../components/ui/Text";
 import useStyles from "../../hooks/useStyles";
+import { selectOutbox } from "../../store/outbox";
 import Bubble from "./Bubble";
 
 const STATUS_NOTES = {
@@ -10,6 +12,8 @@ const STATUS_NOTES = {
 
 export default function Question({ message: { text, status } }) {
   const styles = useStyles(stylesFor);
+  const { isOnline, problem } = useSelector(selectOutbox);
+  const isHeldUp = status === "pending" && (!isOnline || problem !== null);
   return (
     <View>
       <Bubble speaker="user">
@@ -17,7 +21,7 @@ export default function Question({ message: { text, status } }) {
           {text}
         </Text>
       </Bubble>
-      {status !== "sent" && (
+      {(isHeldUp || status === "failed") && (
         <Text variant="caption" color={status === "failed" ? "error" : "quiet"} style={styles.note}>
           {STATUS_NOTES[status]}
         </Text>

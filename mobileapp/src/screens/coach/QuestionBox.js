@@ -1,6 +1,6 @@
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { useState } from "react";
-import { TextInput, View } from "react-native";
+import { Keyboard, TextInput, View } from "react-native";
 import { fieldBox } from "../../components/ui/Field";
 import Glyph from "../../components/ui/Glyph";
 import ProblemText from "../../components/ui/ProblemText";
@@ -22,6 +22,7 @@ export default function QuestionBox({ canType, canAsk, onAsk }) {
   const isTooLong = question.length > MOST_CHARACTERS;
 
   async function send() {
+    Keyboard.dismiss();
     if (await onAsk(question)) setDraft("");
   }
 

@@ -9,7 +9,7 @@ import useStyles from "../../hooks/useStyles";
 import Bubble from "./Bubble";
 import { reportMailLink } from "./reportMailLink";
 
-export default function Reply({ message }) {
+export default function Reply({ message, onLayout }) {
   const styles = useStyles(stylesFor);
   const navigation = useNavigation();
   const { about, links } = useDevice();
@@ -20,7 +20,7 @@ export default function Reply({ message }) {
       .catch(() => toastProblem("Couldn't open a mail app", `Write to ${about.supportEmail}`));
 
   return (
-    <Bubble speaker="coach" style={styles.reply}>
+    <Bubble speaker="coach" onLayout={onLayout} style={styles.reply}>
       <Text selectable aria-label={`Coach: ${message.text}`}>
         {message.text}
       </Text>

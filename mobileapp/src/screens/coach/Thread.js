@@ -1,22 +1,33 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { FlatList } from "react-native";
 import useStyles from "../../hooks/useStyles";
+import useTheme from "../../hooks/useTheme";
 import OutboxStatus from "./OutboxStatus";
 import Question from "./Question";
 import Reply from "./Reply";
 
-const drawMessage = ({ item }) =>
-  item.role === "user" ? <Question message={item} /> : <Reply message={item} />;
+const heightIn = (event) => event.nativeEvent.layout.height;
 
 /** `messages` come newest first. The list is inverted, so it opens on the newest, at the bottom. */
 export default function Thread({ messages, onReachOldest }) {
   const styles = useStyles(stylesFor);
   const list = useRef(null);
+  const { space } = useTheme();
+  const [listHeight, setListHeight] = useState(Infinity);
+  const [newestHeight, setNewestHeight] = useState(0);
   const [newest] = messages;
 
+  // A reply that is taller than the list opens at its first line.
+  const overflow = newest.role === "coach" ? Math.max(0, newestHeight - listHeight) : 0;
   useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [newest.turn]);
+    list.current.scrollToOffset({ offset: overflow, animated: false });
+  }, [newest.id, overflow]);
+
+  function drawMessage({ item }) {
+    if (item.role === "user") return <Question message={item} />;
+    const measure = (event) => setNewestHeight(heightIn(event) + space.medium);
+    return <Reply message={item} onLayout={item === newest ? measure : undefined} />;
+  }
 
   return (
     <FlatList
@@ -26,6 +37,7 @@ export default function Thread({ messages, onReachOldest }) {
       data={messages}
       renderItem={drawMessage}
       ListHeaderComponent={newest.status === "pending" ? OutboxStatus : null}
+      onLayout={(event) => setListHeight(heightIn(event))}
       onEndReached={onReachOldest}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import Pill from "../../components/ui/Pill";
+import PillRow from "../../components/ui/PillRow";
 import TextField from "../../components/ui/TextField";
 import { USUAL_LABELS } from "../../rules/mealLabels";
-import PillRow from "./PillRow";
 
 const LONGEST_LABEL = 40;
 

@@ -1,6 +1,6 @@
 import Pill from "../../../components/ui/Pill";
+import PillRow from "../../../components/ui/PillRow";
 import { offersGuess } from "../../../rules/importRows";
-import PillRow from "../PillRow";
 
 const allOf = (rows) => (rows.length === 2 ? "both" : `all ${rows.length}`);
 

@@ -1,12 +1,12 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import Pill from "../../../components/ui/Pill";
+import PillRow from "../../../components/ui/PillRow";
 import { useAsk } from "../../../context/DialogContext";
 import { usePresent } from "../../../context/PresentContext";
 import usePicker from "../../../hooks/usePicker";
 import { isTimeSettled, offersGuess } from "../../../rules/importRows";
 import { clockOf, wallTimeOf } from "../../../rules/time";
 import { editedTime, wallTimeInZone } from "../../../rules/timeZone";
-import PillRow from "../PillRow";
 import LabelDialog from "./LabelDialog";
 
 const NOON = 12 * 60;
