@@ -18,7 +18,7 @@ export default function DaysOffPicker({ value, onChange }) {
       <RowGroup>
         <SwitchRow
           title="My days off vary"
-          detail="Mark them one by one on your clock"
+          detail="Mark them one by one on the Clock tab"
           value={value.length === 0}
           onChange={(varies) => onChange(varies ? [] : WEEKEND)}
         />

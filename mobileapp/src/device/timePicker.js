@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { Platform } from "react-native";
-import { clockOf, dateOf, wallTimeOf } from "../rules/time";
+import { dateOf, minuteOf, wallTimeOf } from "../rules/time";
 
 // The pickers run in UTC, which has no clock changes, so what the user sets is what comes back.
 const ZONE = "UTC";
@@ -11,7 +11,7 @@ const toDate = (mode, value) =>
   new Date(`${mode === "date" ? wallTimeOf(value, NOON) : wallTimeOf(ANY_DATE, value)}Z`);
 
 const fromDate = (mode, date) =>
-  mode === "date" ? dateOf(date.toISOString()) : Math.floor(clockOf(date.toISOString()));
+  mode === "date" ? dateOf(date.toISOString()) : minuteOf(date.toISOString());
 
 function open({ mode, value, uses24Hours }) {
   return new Promise((resolve, reject) => {

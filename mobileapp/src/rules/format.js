@@ -1,6 +1,7 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { wrapClock } from "./clockMath";
+import { daysBetween } from "./dates";
 import { clockToText } from "./time";
 
 export const WEEKDAY_NAMES = [
@@ -26,9 +27,9 @@ const DATE_PATTERNS = {
 
 export const formatDate = (date, style) => format(parseISO(date), DATE_PATTERNS[style]);
 
-/** "Sun 14 Mar" in the year of `today`, and "14 Mar 2024" in any other. */
+/** "Sun 14 Mar" within half a year of `today`, and "14 Mar 2024" beyond. */
 export const formatDateFrom = (today, date) =>
-  formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "short" : "withYear");
+  formatDate(date, Math.abs(daysBetween(date, today)) <= 182 ? "short" : "withYear");
 
 const onTwelveHourClock = (hour) => hour % 12 || 12;
 const halfOfDay = (hour) => (hour < 12 ? "AM" : "PM");

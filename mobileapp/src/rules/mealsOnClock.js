@@ -1,10 +1,15 @@
+import { countedNights } from "./clockDays";
 import { clockGap, wrapClock } from "./clockMath";
 import { mealsByWakingDate } from "./mealDays";
+import { jetlagBetween } from "./socialJetlag";
 import { mean } from "./statistics";
 import { minutesBetween } from "./time";
 
 export const FEWEST_MEAL_DAYS = 2;
 const FEWEST_MEALS_A_DAY = 2;
+
+// Past this much social jetlag, the one start that all days share falls among the meals of one kind.
+const MOST_HOURS_APART = 6;
 
 function usualMeals(mealDays, dayStart) {
   const first = mean(mealDays.map((day) => day.meals[0].minutes));
@@ -16,12 +21,16 @@ function usualMeals(mealDays, dayStart) {
   };
 }
 
+/** The night after a day's meals is the next date's, unless it ends before midnight. */
+function minutesToSleep({ meals, night, nextNight }) {
+  return [night, nextNight]
+    .filter(Boolean)
+    .map(({ start }) => minutesBetween(meals.at(-1).takenAt, start))
+    .find((minutes) => minutes >= 0);
+}
+
 function lastMealToSleep(mealDays) {
-  const gaps = mealDays
-    .filter((day) => day.nextNight)
-    .map((day) => minutesBetween(day.meals.at(-1).takenAt, day.nextNight.start))
-    // A rota can put the next date's night before the day's last meal: that is no gap to sleep.
-    .filter((minutes) => minutes >= 0);
+  const gaps = mealDays.map(minutesToSleep).filter((minutes) => minutes !== undefined);
   return gaps.length > 0 ? mean(gaps) : null;
 }
 
@@ -30,6 +39,9 @@ function lastMealToSleep(mealDays) {
  * meal is not known and it is left out. With too few days the result holds only `dayCounts`.
  */
 export function mealsOnClock({ meals, days, dayStart }, today) {
+  if (jetlagBetween(countedNights(days))?.hours > MOST_HOURS_APART)
+    return { areDaysTooUnlike: true };
+
   const mealsOn = mealsByWakingDate(meals, dayStart);
   const mealDays = days
     .map((day, index) => ({

@@ -1,7 +1,7 @@
 import { clockGap, meanClock } from "./clockMath";
 import { nightsOf } from "./nights";
 
-const NARROWEST_HOURS = 12;
+const LEAST_MINUTES_EITHER_SIDE = 6 * 60;
 const MOST_TICKS = 4;
 const TICK_HOURS = [4, 6, 8, 12, 24];
 
@@ -17,8 +17,8 @@ export function sleepAxis(days) {
 
   const startOf = (session) => centre + clockGap(centre, session.midSleep) - session.minutes / 2;
   const endOf = (session) => startOf(session) + session.minutes;
-  const first = Math.min(centre - NARROWEST_HOURS * 30, ...sessions.map(startOf));
-  const last = Math.max(centre + NARROWEST_HOURS * 30, ...sessions.map(endOf));
+  const first = Math.min(centre - LEAST_MINUTES_EITHER_SIDE, ...sessions.map(startOf));
+  const last = Math.max(centre + LEAST_MINUTES_EITHER_SIDE, ...sessions.map(endOf));
   const span = last - first;
 
   const step = 60 * TICK_HOURS.find((hours) => span < MOST_TICKS * hours * 60 || hours === 24);

@@ -1,29 +1,45 @@
 // Typing in sleep. An "entry" is what the form holds: `{ date, bedtime, wake }`, where the date is
 // the one the user woke on.
 import { wrapClock } from "./clockMath";
-import { addDays } from "./dates";
+import { addDays, datesEnding } from "./dates";
 import { formatClock, formatDate, formatLength } from "./format";
 import { nightsOf, overlaps } from "./nights";
-import { DAY_MINUTES, clockOf, dateOf, minutesBetween, wallTimeOf } from "./time";
-import { editedTime, wallTimeInZone } from "./timeZone";
+import {
+  DAY_MINUTES,
+  clockOf,
+  dateOf,
+  minuteOf,
+  minutesBetween,
+  offsetOf,
+  wallTimeOf,
+} from "./time";
+import { editedTime } from "./timeZone";
 
 const FIRST_TIMES = { bedtime: 23 * 60, wake: 7 * 60 };
 
 export const entryOf = ({ start, end }) => ({
   date: dateOf(end),
-  bedtime: Math.floor(clockOf(start)),
-  wake: Math.floor(clockOf(end)),
+  bedtime: minuteOf(start),
+  wake: minuteOf(end),
 });
 
-/** A bedtime after the wake time belongs to the day before. `original` is the session being edited. */
-export function sessionOf({ date, bedtime, wake }, timeZone, original) {
-  const timeAt = (wallTime, before) =>
-    before ? editedTime(before, wallTime, timeZone) : wallTimeInZone(wallTime, timeZone);
-  const startOn = (day) => timeAt(wallTimeOf(day, bedtime), original?.start);
+/**
+ * The session starts at the last such bedtime before the wake time: usually on the same date or the
+ * one before, and further off across the date line. It takes its offsets from `like`, if given.
+ */
+export function sessionOf({ date, bedtime, wake }, timeZone, like) {
+  const end = editedTime(like?.end, wallTimeOf(date, wake), timeZone);
+  const start = datesEnding(addDays(date, 1), 5)
+    .map((day) => editedTime(like?.start, wallTimeOf(day, bedtime), timeZone))
+    .findLast((candidate) => minutesBetween(candidate, end) >= 0);
+  return { start, end };
+}
 
-  const end = timeAt(wallTimeOf(date, wake), original?.end);
-  const isOvernight = minutesBetween(startOn(date), end) < 0;
-  return { start: startOn(isOvernight ? addDays(date, -1) : date), end };
+/** A night that shows which zone a date was spent in: its own, or two neighbours that agree. */
+export function nightInSameZone([before, day, after]) {
+  const doAgree =
+    before.night && after.night && offsetOf(before.night.end) === offsetOf(after.night.start);
+  return day.night ?? (doAgree ? { start: before.night.end, end: after.night.start } : null);
 }
 
 /** The times of the last night of this kind; failing that, of the last night of any kind. */

@@ -16,6 +16,9 @@ export const dateOf = (time) => time.slice(0, 10);
 export const clockOf = (time) =>
   Number(time.slice(11, 13)) * 60 + Number(time.slice(14, 16)) + Number(time.slice(17, 19)) / 60;
 
+/** The clock without its seconds, as a watch shows it. */
+export const minuteOf = (time) => Math.floor(clockOf(time));
+
 export const minutesBetween = (start, end) => (instantOf(end) - instantOf(start)) / MINUTE_MS;
 
 /** 425 → "07:05" */

@@ -24,9 +24,10 @@ export const isFromAnotherZone = (time, timeZone) =>
 
 /**
  * A record's time after the user changed it to `wallTime`. A record from another zone keeps its
- * offset; one from the user's own zone follows that zone's clock changes.
+ * offset. One from the user's own zone, or a new one with no `original`, takes that zone's.
  */
 export function editedTime(original, wallTime, timeZone) {
+  if (!original) return wallTimeInZone(wallTime, timeZone);
   const isSameMinute = original.slice(0, 16) === wallTime.slice(0, 16);
   if (isSameMinute) return original;
   return isFromAnotherZone(original, timeZone)

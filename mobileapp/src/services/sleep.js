@@ -1,5 +1,5 @@
-import { weekdayOf } from "../rules/dates";
-import { dateToAdd, lastTimes, sleepProblem } from "../rules/sleepEntry";
+import { addDays, weekdayOf } from "../rules/dates";
+import { dateToAdd, lastTimes, nightInSameZone, sleepProblem } from "../rules/sleepEntry";
 import { dateOf } from "../rules/time";
 import { writeDayOffMark } from "../storage/dayMarks";
 import { readLastWakeBefore, readSleepAround, writeManualSleep } from "../storage/sleepSessions";
@@ -9,8 +9,8 @@ import { loadDays } from "./clock";
 import { presentTime } from "./present";
 
 export async function loadDay(account, date) {
-  const [day] = await loadDays(account, date, 1);
-  return day;
+  const threeDays = await loadDays(account, addDays(date, 1), 3);
+  return { ...threeDays[1], nightInSameZone: nightInSameZone(threeDays) };
 }
 
 /** Four weeks, newest first, and the date on which the next page with any sleep in it starts. */
@@ -32,20 +32,24 @@ export async function suggestNight(account, latestDate) {
 }
 
 /** A date that agrees with the weekly setting keeps no mark, so it follows a change of that. */
-export async function markDay(database, date, isDayOff) {
+async function writeDayKind(database, date, isDayOff) {
   const isWeeklyDayOff = (await readUser(database)).daysOff.includes(weekdayOf(date));
   await writeDayOffMark(database, date, isDayOff === isWeeklyDayOff ? null : isDayOff);
 }
 
+export const markDay = ({ database }, { date, isDayOff }) => writeDayKind(database, date, isDayOff);
+
 /** Adds a manual session, or changes the one with this `id`, and marks the date it ends on. */
-export function saveSleep({ database, device }, { id = device.newId(), start, end, isDayOff }) {
-  const session = { id, start, end };
+export function saveSleep({ database, device }, { id, start, end, isDayOff }) {
+  const session = { id: id ?? device.newId(), start, end };
   const present = { now: presentTime(device), uses24Hours: device.clock.uses24Hours() };
   return database.transaction(async (transaction) => {
     const others = await readSleepAround(transaction, dateOf(end), dateOf(end));
     const problem = sleepProblem(session, others, present);
     if (problem) throw new Refusal(problem);
-    await writeManualSleep(transaction, session);
-    await markDay(transaction, dateOf(end), isDayOff);
+    // An exact copy of a health session would only hide what later syncs bring.
+    const isUnchanged = !id && others.some((other) => other.start === start && other.end === end);
+    if (!isUnchanged) await writeManualSleep(transaction, session);
+    await writeDayKind(transaction, dateOf(end), isDayOff);
   });
 }

@@ -49,7 +49,7 @@ export const {
       invalidatesTags: ["Sleep", "Scores"],
     }),
     markDay: build.mutation({
-      query: (mark) => (account) => markDay(account.database, mark.date, mark.isDayOff),
+      query: (mark) => (account) => markDay(account, mark),
       invalidatesTags: ["DayMarks"],
     }),
     leaveNightOut: build.mutation({

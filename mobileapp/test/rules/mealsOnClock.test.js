@@ -41,3 +41,15 @@ test("today's lunch is not taken for a last meal", () => {
   const { workdays } = eating([...FOUR_DAYS, ...mealsAt(TODAY, "08:00", "12:00")]);
   expect(workdays.last).toBe(textToClock("19:00"));
 });
+
+test("last meal to sleep runs to the same date's night for someone who sleeps until 22:00", () => {
+  const meals = ["10", "11", "13", "14"].flatMap((day) =>
+    mealsAt(`2027-03-${day}`, "05:00", "12:30"),
+  );
+  expect(eating(meals, fourWeeks(["14:30", "22:00"])).lastMealToSleepMinutes).toBe(120);
+});
+
+test("a night worker who sleeps at night on days off gets no figures rather than wrong ones", () => {
+  const sleep = fourWeeks(["08:00", "15:00"], ["23:00", "07:00"]);
+  expect(eating(FOUR_DAYS, sleep)).toEqual({ areDaysTooUnlike: true });
+});

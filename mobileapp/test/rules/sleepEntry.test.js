@@ -24,8 +24,12 @@ describe("an entry", () => {
     });
   });
 
-  test("keeps a sleep on a westward flight, which ends earlier on the clock than it began", () => {
-    const flight = { start: "2027-03-10T18:00:00+09:00", end: "2027-03-10T08:00:00-08:00" };
+  test.each([
+    ["earlier on the clock", "2027-03-10T18:00:00+09:00", "2027-03-10T08:00:00-08:00"],
+    ["on the date before", "2027-03-11T00:30:00+13:00", "2027-03-10T10:00:00-08:00"],
+    ["two dates later", "2027-03-08T23:00:00-08:00", "2027-03-10T01:00:00+11:00"],
+  ])("keeps a sleep across the date line that ends %s", (_, start, end) => {
+    const flight = { start, end };
     expect(sessionOf(entryOf(flight), LONDON, flight)).toEqual(flight);
   });
 });

@@ -62,10 +62,9 @@ describe("social jetlag", () => {
     expect(await screen.findByText(/0\.5 h less than in the 28 days before/)).toBeOnTheScreen();
   });
 
-  test("comes with one suggestion and the medical notice", async () => {
+  test("comes with one suggestion", async () => {
     await openClock(fourWeeks(USUAL, LIE_IN));
     expect(await screen.findByText("Try getting up by 08:00 on days off")).toBeOnTheScreen();
-    expect(screen.getByText(/not a medical device/)).toBeOnTheScreen();
   });
 
   test("of a night worker is stated with no suggestion", async () => {
@@ -91,4 +90,9 @@ test("the window moves on at midnight while the app stays open", async () => {
   await screen.findByText("28 nights");
   await setClock(phone, { now: "2027-03-19T00:00:00+00:00" });
   expect(await screen.findByText("27 nights")).toBeOnTheScreen();
+});
+
+test("the Clock carries the medical notice", async () => {
+  await openClock([]);
+  expect(await screen.findByText(/not a medical device/)).toBeOnTheScreen();
 });

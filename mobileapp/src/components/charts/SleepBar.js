@@ -12,7 +12,7 @@ export default function SleepBar({ shape, color, style }) {
   return (
     <View style={[styles.bar, { backgroundColor: colors[color] }, styles[shape], style]}>
       {shape === "night" && <View style={styles.dot} />}
-      {shape === "dayOff" && <View style={styles.notch} />}
+      {shape === "dayOff" && <View style={styles.dash} />}
     </View>
   );
 }
@@ -28,5 +28,5 @@ const stylesFor = ({ colors }) => ({
     backgroundColor: colors.card,
   },
   dot: { width: 4, height: 4, borderRadius: 2, backgroundColor: colors.card },
-  notch: { width: 2, height: 9, backgroundColor: colors.card },
+  dash: { width: 8, height: 3, backgroundColor: colors.card },
 });

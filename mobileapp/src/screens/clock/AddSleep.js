@@ -12,7 +12,7 @@ import { useSuggestedNightQuery } from "../../store/clock";
 import SleepFields from "./SleepFields";
 import useSleepForm from "./useSleepForm";
 
-const TITLE = "Add a night";
+const TITLE = "Add sleep";
 
 function NewNight({ suggestion, onGoOn }) {
   const form = useSleepForm({ suggestion });
@@ -33,7 +33,7 @@ function NewNight({ suggestion, onGoOn }) {
         kind="soft"
         label="Save and add the night before"
         disabled={!form.canSave}
-        onPress={() => saveThen(() => onGoOn(addDays(date, -1)))}
+        onPress={() => saveThen(() => onGoOn(date))}
       />
     </>
   );
@@ -60,12 +60,15 @@ function SuggestedNight({ latestDate, chosenDate, onGoOn }) {
 
 /** Opens on `date`, or on the latest date without a night, and can work back night by night. */
 export default function AddSleep({ date }) {
-  const { today } = usePresent();
-  const [{ round, ...dates }, setNight] = useState({
-    round: 1,
-    latestDate: today,
-    chosenDate: date,
-  });
-  const goOn = (latestDate) => setNight({ round: round + 1, latestDate });
-  return <SuggestedNight key={round} {...dates} onGoOn={goOn} />;
+  const [openedOn] = useState(usePresent().today);
+  const [savedDates, setSavedDates] = useState([]);
+  const lastSaved = savedDates.at(-1);
+  return (
+    <SuggestedNight
+      key={savedDates.length}
+      latestDate={lastSaved ? addDays(lastSaved, -1) : openedOn}
+      chosenDate={lastSaved ? null : date}
+      onGoOn={(savedDate) => setSavedDates([...savedDates, savedDate])}
+    />
+  );
 }

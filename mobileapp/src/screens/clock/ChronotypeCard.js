@@ -45,6 +45,7 @@ export default function ChronotypeCard({ chronotype, eating }) {
   const { colors } = useTheme();
   const { clockText, clockSpanText } = useTimeFormat();
   const { label, correctedMidSleep, nightCounts } = chronotype;
+  // AM or PM is set small, so that the time fits inside the rings.
   const [digits, halfOfDay] = clockText(correctedMidSleep).split(/\s/);
 
   function describe(name, kind) {
@@ -68,17 +69,17 @@ export default function ChronotypeCard({ chronotype, eating }) {
 
   return (
     <Card hero>
-      <Spread>
-        <View>
+      <View>
+        <Spread>
           <Text variant="overline" color="onHeroSoft">
             Your chronotype
           </Text>
-          <Text role="heading" variant="title" color="onHero">
-            {label}
-          </Text>
-        </View>
-        <Badge tone="hero" label={countOf(nightCounts.workdays + nightCounts.daysOff, "night")} />
-      </Spread>
+          <Badge tone="hero" label={countOf(nightCounts.workdays + nightCounts.daysOff, "night")} />
+        </Spread>
+        <Text role="heading" variant="title" color="onHero">
+          {label}
+        </Text>
+      </View>
       <View style={styles.dial}>
         <Dial chronotype={chronotype} eating={eating} summary={summary}>
           <Text variant="title" color="onHero" allowFontScaling={false}>

@@ -45,11 +45,14 @@ function EatingFigures({ workdays, daysOff, eatingJetlagMinutes, lastMealToSleep
 export default function EatingCard({ eating }) {
   return (
     <Card title="Meals on your clock">
-      {eating.workdays ? (
-        <EatingFigures {...eating} />
-      ) : (
-        <TooFewMealDays counts={eating.dayCounts} />
+      {eating.areDaysTooUnlike && (
+        <Text color="soft">
+          You sleep at such different hours on workdays and days off that their first and last meals
+          cannot be compared.
+        </Text>
       )}
+      {eating.workdays && <EatingFigures {...eating} />}
+      {eating.dayCounts && !eating.workdays && <TooFewMealDays counts={eating.dayCounts} />}
     </Card>
   );
 }

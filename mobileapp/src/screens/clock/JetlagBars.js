@@ -39,9 +39,6 @@ export default function JetlagBars({ weeks }) {
         </View>
         {weeks.map(({ firstDate, jetlag }) => (
           <View key={firstDate} style={styles.column}>
-            <Text variant="label" color={jetlag ? "ink" : "quiet"} style={styles.figure}>
-              {jetlag ? jetlag.hours.toFixed(1) : "—"}
-            </Text>
             {jetlag && (
               <View
                 style={[
@@ -55,10 +52,15 @@ export default function JetlagBars({ weeks }) {
         ))}
       </View>
       <View style={styles.columns}>
-        {weeks.map(({ firstDate }) => (
-          <Text key={firstDate} variant="axis" color="quiet" centred style={styles.column}>
-            {formatDate(firstDate, "dayMonth")}
-          </Text>
+        {weeks.map(({ firstDate, jetlag }) => (
+          <View key={firstDate} style={styles.column}>
+            <Text variant="label" color={jetlag ? "ink" : "quiet"}>
+              {jetlag ? jetlag.hours.toFixed(1) : "—"}
+            </Text>
+            <Text variant="axis" color="quiet" centred>
+              {formatDate(firstDate, "dayMonth")}
+            </Text>
+          </View>
         ))}
       </View>
     </View>
@@ -67,9 +69,8 @@ export default function JetlagBars({ weeks }) {
 
 const stylesFor = ({ colors, space }) => ({
   columns: { flexDirection: "row", alignItems: "flex-end", paddingRight: LINE_LABEL_WIDTH },
-  plot: { height: PLOT_HEIGHT + space.gutter, marginBottom: space.tiny },
+  plot: { height: PLOT_HEIGHT, marginBottom: space.tiny },
   column: { flex: 1, alignItems: "center" },
-  figure: { paddingHorizontal: space.tiny, marginBottom: 2, backgroundColor: colors.card },
   bar: { width: "66%", minHeight: 2, borderRadius: 6, backgroundColor: colors.brand },
   high: { backgroundColor: colors.amber },
   line: {

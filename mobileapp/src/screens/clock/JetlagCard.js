@@ -6,6 +6,7 @@ import Spread from "../../components/ui/Spread";
 import Text from "../../components/ui/Text";
 import useTimeFormat from "../../hooks/useTimeFormat";
 import { CLOCK_DAYS } from "../../rules/clockDays";
+import { clockGap } from "../../rules/clockMath";
 import JetlagBars from "./JetlagBars";
 import { shiftText } from "./shiftText";
 
@@ -20,7 +21,8 @@ function changeText(jetlag, before) {
 
 export default function JetlagCard({ chronotype, before }) {
   const { clockText } = useTimeFormat();
-  const { jetlag, weeks, suggestedWake, workdays } = chronotype;
+  const { jetlag, weeks, suggestedWake, workdays, daysOff } = chronotype;
+  const isUpInTime = clockGap(daysOff.to, suggestedWake) >= 0;
 
   const hours = (
     <Spread>
@@ -43,7 +45,10 @@ export default function JetlagCard({ chronotype, before }) {
         </Text>
       )}
       {suggestedWake !== null && (
-        <Notice icon={Sunrise} title={`Try getting up by ${clockText(suggestedWake)} on days off`}>
+        <Notice
+          icon={Sunrise}
+          title={`${isUpInTime ? "Keep" : "Try"} getting up by ${clockText(suggestedWake)} on days off`}
+        >
           That is within an hour of {clockText(workdays.to)}, when you wake on workdays.
         </Notice>
       )}

@@ -8,7 +8,7 @@ const MEANINGS = {
   Morning:
     "Your body clock runs early. Left to yourself you fall asleep and wake early, so late evenings cost you more than early starts.",
   Intermediate:
-    "Your body clock is neither early nor late. Very early starts and very late nights both go against it.",
+    "Your body clock lies between the Morning and Evening types. Very early starts and very late nights both go against it.",
   Evening:
     "Your body clock runs late. Left to yourself you fall asleep and wake late, so early starts cost you more than late evenings.",
 };
@@ -28,8 +28,8 @@ export default function MeaningCard({ chronotype }) {
     <Card title="What this means">
       <Text color="soft">{MEANINGS[label]}</Text>
       <Text color="soft">
-        Sleeping from <Text variant="strong">{clockSpanText(suitedSleep)}</Text> would suit it, at
-        your usual {formatLength(weekMinutes)} a night.
+        With no alarm, sleeping from <Text variant="strong">{clockSpanText(suitedSleep)}</Text>{" "}
+        would suit it, at your usual {formatLength(weekMinutes)} a night.
       </Text>
       <Hairline />
       <Text color="soft">{placeAmongAdults(amongAdults)}</Text>

@@ -6,10 +6,10 @@ import Spread from "../../components/ui/Spread";
 import Text from "../../components/ui/Text";
 import { usePresent } from "../../context/PresentContext";
 import useTimeFormat from "../../hooks/useTimeFormat";
-import { formatDate, formatLength, formatOffset } from "../../rules/format";
+import { formatDate, formatLength } from "../../rules/format";
 import { SHORTEST_NIGHT_MINUTES, overlaps } from "../../rules/nights";
-import { dateOf, minutesBetween, offsetOf } from "../../rules/time";
-import { isFromAnotherZone } from "../../rules/timeZone";
+import { zoneNote } from "../../rules/notes";
+import { dateOf, minutesBetween } from "../../rules/time";
 import DayKindSwitch from "./DayKindSwitch";
 
 function SessionSummary({ session: { start, end } }) {
@@ -44,10 +44,8 @@ function OtherNightNotice({ night, session }) {
   );
 }
 
-export default function SleepFields({ form: { entry, session, otherNight, edit } }) {
+export default function SleepFields({ form: { entry, session, otherNight, edit, editTime } }) {
   const { timeZone } = usePresent();
-  const zoneHint = (time) =>
-    isFromAnotherZone(time, timeZone) && `Local time, ${formatOffset(offsetOf(time))}`;
   return (
     <>
       <SessionSummary session={session} />
@@ -57,26 +55,26 @@ export default function SleepFields({ form: { entry, session, otherNight, edit }
         value={entry.date}
         onChange={(date) => edit({ date })}
       />
-      <DayKindSwitch isDayOff={entry.isDayOff} onChange={(isDayOff) => edit({ isDayOff })} />
       <Pair>
         <PickerField
           label="Fell asleep"
           mode="time"
           value={entry.bedtime}
-          hint={zoneHint(session.start)}
-          onChange={(bedtime) => edit({ bedtime, wake: entry.wake })}
+          hint={zoneNote(session.start, timeZone)}
+          onChange={(bedtime) => editTime({ bedtime })}
         />
         <PickerField
           label="Woke up"
           mode="time"
           value={entry.wake}
-          hint={zoneHint(session.end)}
-          onChange={(wake) => edit({ bedtime: entry.bedtime, wake })}
+          hint={zoneNote(session.end, timeZone)}
+          onChange={(wake) => editTime({ wake })}
         />
       </Pair>
       <Text variant="caption" color="quiet">
         Enter a broken night as one, from first falling asleep to last waking.
       </Text>
+      <DayKindSwitch isDayOff={entry.isDayOff} onChange={(isDayOff) => edit({ isDayOff })} />
       {otherNight && <OtherNightNotice night={otherNight} session={session} />}
     </>
   );

@@ -39,7 +39,10 @@ export default function WorkingCard({ chronotype }) {
       {isCorrected && <Figure label="Less half the catch-up" value={formatLength(correction)} />}
       <Figure label="Corrected mid-sleep" value={clockText(correctedMidSleep)} />
       <Hairline />
-      <Text color="soft">That time falls in one of three bands.</Text>
+      <Text color="soft">
+        That time falls in one of three bands. They go right round the clock, since some people
+        sleep by day.
+      </Text>
       {CHRONOTYPE_BANDS.map((band) => (
         <Figure
           key={band.label}

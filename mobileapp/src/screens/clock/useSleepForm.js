@@ -19,22 +19,28 @@ export default function useSleepForm({ suggestion, original }) {
   const isDayOff = edits.isDayOff ?? day?.isDayOff;
   const times = stored ?? (isDayOff ? suggestion.dayOffTimes : suggestion.workdayTimes);
   const entry = { ...times, ...edits, date, isDayOff };
-  const session = sessionOf(entry, timeZone, original);
+  const session = sessionOf(entry, timeZone, original ?? day?.nightInSameZone);
 
   // A health session stays as it is: the user's own session hides it.
   const id = original?.source === "manual" ? original.id : undefined;
+  // Once a save has begun, the date's night may be the very one in this form.
+  const hasOtherNight = saving.isUninitialized && day?.night && day.night.id !== id;
+
+  function edit(changes) {
+    saving.reset();
+    setEdits({ ...edits, ...changes });
+  }
 
   return {
     entry,
     session,
-    otherNight: saving.isUninitialized && day?.night?.id !== id ? day?.night : null,
+    otherNight: hasOtherNight ? day.night : null,
     hasEdits: Object.keys(edits).length > 0,
     canSave: Boolean(day) && !saving.isLoading && !saving.isSuccess,
     problem: saving.error?.refusal,
-    edit(changes) {
-      saving.reset();
-      setEdits({ ...edits, ...changes });
-    },
+    edit,
+    // Setting one time fixes both, so that the other stops following the kind of day.
+    editTime: (change) => edit({ bedtime: entry.bedtime, wake: entry.wake, ...change }),
     async save() {
       const { error } = await saveSleep({ id, ...session, isDayOff });
       return !error;

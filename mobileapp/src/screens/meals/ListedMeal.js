@@ -7,9 +7,9 @@ import TouchTarget from "../../components/ui/TouchTarget";
 import { usePresent } from "../../context/PresentContext";
 import useStyles from "../../hooks/useStyles";
 import useTimeFormat from "../../hooks/useTimeFormat";
+import { joinNotes, zoneNote } from "../../rules/notes";
 import { dateOf } from "../../rules/time";
 import Photo from "./Photo";
-import { joinNotes, zoneNote } from "./notes";
 
 const PICTURE_SIZE = 56;
 

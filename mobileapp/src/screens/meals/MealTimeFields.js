@@ -2,9 +2,9 @@ import Pair from "../../components/ui/Pair";
 import PickerField from "../../components/ui/PickerField";
 import Text from "../../components/ui/Text";
 import { usePresent } from "../../context/PresentContext";
-import { clockOf, dateOf, wallTimeOf } from "../../rules/time";
+import { joinNotes, zoneNote } from "../../rules/notes";
+import { dateOf, minuteOf, wallTimeOf } from "../../rules/time";
 import { editedTime } from "../../rules/timeZone";
-import { joinNotes, zoneNote } from "./notes";
 
 // Points that a date with its year needs to stay on one line.
 const NARROWEST_FIELD = 154;
@@ -12,7 +12,7 @@ const NARROWEST_FIELD = 154;
 export default function MealTimeFields({ meal, value, onChange }) {
   const { timeZone } = usePresent();
   const date = dateOf(value);
-  const clock = Math.floor(clockOf(value));
+  const clock = minuteOf(value);
   const isFromPhoto = meal.timeSource === "exif" && value === meal.takenAt;
   const notes = joinNotes(isFromPhoto && "From the photo", zoneNote(value, timeZone));
 

@@ -5,8 +5,8 @@ import { useAsk } from "../../../context/DialogContext";
 import { usePresent } from "../../../context/PresentContext";
 import usePicker from "../../../hooks/usePicker";
 import { isTimeSettled, offersGuess } from "../../../rules/importRows";
-import { clockOf, wallTimeOf } from "../../../rules/time";
-import { editedTime, wallTimeInZone } from "../../../rules/timeZone";
+import { minuteOf, wallTimeOf } from "../../../rules/time";
+import { editedTime } from "../../../rules/timeZone";
 import LabelDialog from "./LabelDialog";
 
 const NOON = 12 * 60;
@@ -24,12 +24,11 @@ export default function RowChoices({ row, edits, label, likelyDate }) {
       value: likelyDate ?? today,
     });
     if (date === null) return;
-    const likelyClock = known ? Math.floor(clockOf(known)) : NOON;
+    const likelyClock = known ? minuteOf(known) : NOON;
     const clock = await pick({ title: "Time of the meal", mode: "time", value: likelyClock });
     if (clock === null) return;
 
-    const wallTime = wallTimeOf(date, clock);
-    const time = known ? editedTime(known, wallTime, timeZone) : wallTimeInZone(wallTime, timeZone);
+    const time = editedTime(known, wallTimeOf(date, clock), timeZone);
     if (time !== row.takenAt) edits.setTime(row, time);
   }
 

@@ -1,5 +1,5 @@
 import { countOf } from "../../../rules/format";
-import { joinNotes } from "../notes";
+import { joinNotes } from "../../../rules/notes";
 
 export const ORIGIN_NOTES = {
   photo: "From the photo",

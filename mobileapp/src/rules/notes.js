@@ -1,6 +1,6 @@
-import { formatOffset } from "../../rules/format";
-import { offsetOf } from "../../rules/time";
-import { isFromAnotherZone } from "../../rules/timeZone";
+import { formatOffset } from "./format";
+import { offsetOf } from "./time";
+import { isFromAnotherZone } from "./timeZone";
 
 /** "Local time, UTC+9" for a time from another zone than the phone's, else null. */
 export const zoneNote = (time, timeZone) =>
