@@ -1,3 +1,6 @@
+// Unless another is asked for, a zone far from the test phone's shows up any use of local time.
+process.env.TZ ??= "America/New_York";
+
 const SHIPPED_AS_SOURCE = "immer|react-redux|@reduxjs|lucide-react-native";
 const SCRIPTS = "\\.[jt]sx?$";
 

@@ -10,12 +10,12 @@ export const tidyName = (name) => name.trim().replace(/\s+/g, " ");
 
 export function nameProblem(name) {
   const { length } = [...tidyName(name)];
-  if (length === 0) return "Give the habit a name";
+  if (length === 0) return "Give the habit a name.";
   if (length > LONGEST_NAME) return `Use ${LONGEST_NAME} characters at most. This has ${length}.`;
   return null;
 }
 
-export const daysProblem = (days) => (days.length === 0 ? "Choose at least one day" : null);
+export const daysProblem = (days) => (days.length === 0 ? "Choose at least one day." : null);
 
 export const isDueOn = (habit, date) => habit.days.includes(weekdayOf(date));
 

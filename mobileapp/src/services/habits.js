@@ -38,6 +38,7 @@ export async function loadHabit({ database }, id, today) {
     grid: dates.map((date) => ({
       date,
       isDue: isDueOn(habit, date),
+      isSinceAdded: date >= dateOf(habit.createdAt),
       isChecked: checked.has(date),
       canCheck: canCheck(habit, date, today),
     })),

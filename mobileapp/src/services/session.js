@@ -14,7 +14,8 @@ import { callServer } from "./server";
 /**
  * Who is signed in. `onChange` gets `{ status }`, which is "signedOut", "signedIn" (with the open
  * `account`) or "unreadable" when storage failed. With that comes `isHalfDeleted` if it failed
- * during a deletion, which has to finish before anyone signs in.
+ * during a deletion, which has to finish before anyone signs in. `expiredEmail` is set when the
+ * server has ended the login, and `isDeleted` when the user has deleted their data.
  */
 export function createSessionKeeper(device, onChange) {
   const queue = createQueue();
@@ -29,7 +30,7 @@ export function createSessionKeeper(device, onChange) {
       if (deletion) await finishDeletion(device, deletion);
 
       const login = await readLogin(device);
-      if (login) account = await openAccount(device, login, end);
+      if (login) account = await openAccount(device, login, () => expire(login.user.email));
       else await removeTraces(device).catch(device.reportError);
       return account ? { status: "signedIn", account } : { status: "signedOut" };
     } catch (error) {
@@ -39,12 +40,12 @@ export function createSessionKeeper(device, onChange) {
   }
 
   /** Makes the session what storage says it is. Runs at launch and after every change. */
-  const restore = () => queue.inTurn(async () => onChange(await reopen()));
+  const restore = (news) => queue.inTurn(async () => onChange({ ...(await reopen()), ...news }));
 
   /** Forgets the login and leaves the account's data on the phone. */
-  async function end() {
+  async function expire(email) {
     await clearLogin(device);
-    await restore();
+    await restore({ expiredEmail: email });
   }
 
   // Leaving works offline. The token goes from the phone whether or not this arrives.
@@ -53,7 +54,7 @@ export function createSessionKeeper(device, onChange) {
   }
 
   return {
-    restore,
+    restore: () => restore(),
 
     requestCode: (email) => callServer(device.http, { url: "/auth/request", data: { email } }),
 
@@ -73,7 +74,7 @@ export function createSessionKeeper(device, onChange) {
     async deleteData() {
       await beginDeletion(account);
       revokeToken();
-      await restore();
+      await restore({ isDeleted: true });
     },
 
     /** Throws a ServerError, and deletes nothing here, unless the server confirms. */
@@ -81,7 +82,7 @@ export function createSessionKeeper(device, onChange) {
       const leaving = account;
       await deleteFromServer(leaving);
       await beginDeletion(leaving);
-      await restore();
+      await restore({ isDeleted: true });
     },
 
     close: () => account?.close(),

@@ -162,7 +162,9 @@ describe("the login", () => {
 
   test("a 401 asks for a new sign-in", async () => {
     await askWithRevokedToken();
-    expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
+    expect(
+      await screen.findByText("Sign in again. Your data is still on this phone."),
+    ).toBeOnTheScreen();
   });
 
   test("signing in after a 401 finds the data kept", async () => {

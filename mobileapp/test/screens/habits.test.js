@@ -23,7 +23,7 @@ test("a new habit is listed with its days", async () => {
   await typeInto("Name", "No coffee after 2");
   await tick("Saturday");
   await tick("Sunday");
-  await tap("Save habit");
+  await tap("Save");
   expect(await screen.findByRole("button", { name: /No coffee after 2/ })).toHaveTextContent(
     /Mon to Fri/,
   );
@@ -33,16 +33,16 @@ test("a blank name is named as the cause", async () => {
   await startOnHabits();
   await tap("New habit");
   await typeInto("Name", "   ");
-  await tap("Save habit");
-  expect(await screen.findByRole("alert")).toHaveTextContent("Give the habit a name");
+  await tap("Save");
+  expect(await screen.findByRole("alert")).toHaveTextContent("Give the habit a name.");
 });
 
 test("a habit needs at least one day", async () => {
   await startOnHabits({ days: [1] });
   await holdHabit("Stretch", "Edit");
   await tick("Monday");
-  await tap("Save habit");
-  expect(await screen.findByRole("alert")).toHaveTextContent("Choose at least one day");
+  await tap("Save");
+  expect(await screen.findByRole("alert")).toHaveTextContent("Choose at least one day.");
 });
 
 test("closing the sheet asks before it drops a typed name", async () => {
@@ -121,7 +121,7 @@ test("a habit deleted from its own screen takes its checks with it", async () =>
   const phone = await startOnDetail({ checked: [TODAY] });
   await tap("Habit options");
   await tap("Delete");
-  await tap("Delete habit");
+  await tap("Delete");
   await screen.findByText("Start a habit");
   expect(await checkedDates(phone)).toEqual([]);
 });

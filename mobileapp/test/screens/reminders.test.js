@@ -15,7 +15,7 @@ async function addHabitWithReminder({ willAllow }) {
   await typeInto("Name", "Stretch");
   await flip("Remind me");
   await pick(phone, "Reminder time", 7 * 60 + 30);
-  await tap("Save habit");
+  await tap("Save");
   await screen.findByRole("checkbox", { name: "Stretch" });
   return phone;
 }
@@ -61,7 +61,7 @@ test("reminders follow an edit of the name and the days", async () => {
   await holdHabit("Stretch", "Edit");
   await typeInto("Name", "Yoga");
   await tick("Sunday");
-  await tap("Save habit");
+  await tap("Save");
   const mondayToSaturday = [1, 2, 3, 4, 5, 6];
   await untilScheduled(
     phone,
@@ -73,7 +73,7 @@ test("a reminder that is switched off stops", async () => {
   const phone = await startWithReminder();
   await holdHabit("Stretch", "Edit");
   await flip("Remind me");
-  await tap("Save habit");
+  await tap("Save");
   await untilScheduled(phone, []);
 });
 
@@ -86,7 +86,7 @@ test("archiving a habit stops its reminder", async () => {
 test("deleting a habit stops its reminder", async () => {
   const phone = await startWithReminder();
   await holdHabit("Stretch", "Delete");
-  await tap("Delete habit");
+  await tap("Delete");
   await untilScheduled(phone, []);
 });
 
@@ -111,6 +111,6 @@ test("the user hears when the phone fails to set the reminders", async () => {
   jest.spyOn(device.reminders, "replaceAll").mockRejectedValue(new Error("No scheduler"));
   await holdHabit("Stretch", "Edit");
   await tick("Monday");
-  await tap("Save habit");
+  await tap("Save");
   expect(await screen.findByText("Couldn't set your reminders")).toBeOnTheScreen();
 });

@@ -38,7 +38,7 @@ test("changed days off show in Settings", async () => {
   await startOnSettings();
   await tap(/Days off/);
   await tick("Friday");
-  await tap("Save days off");
+  await tap("Save");
   expect(await screen.findByText("Fri to Sun")).toBeOnTheScreen();
 });
 
@@ -46,7 +46,7 @@ test("days off can be said to vary", async () => {
   await startOnSettings();
   await tap(/Days off/);
   await flip("My days off vary");
-  await tap("Save days off");
+  await tap("Save");
   expect(await screen.findByText("They vary")).toBeOnTheScreen();
 });
 

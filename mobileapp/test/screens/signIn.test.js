@@ -36,10 +36,16 @@ test("the user is named after the first part of the email", async () => {
   ]);
 });
 
-test("capitals and stray spaces in the email and a pasted code do not matter", async () => {
+test("capitals and stray spaces in the email do not matter", async () => {
   const phone = await launchSignedOut();
   await askForCode(" Ada@Example.com ");
   await screen.findByText("Check your email");
+  await typeInto("Code", phone.server.lastCodeFor(EMAIL));
+  expect(await screen.findByText("Step 1 of 3")).toBeOnTheScreen();
+});
+
+test("spaces in a pasted code do not matter", async () => {
+  const phone = await launchAtCodeScreen();
   const code = phone.server.lastCodeFor(EMAIL);
   await typeInto("Code", ` ${code.slice(0, 3)} ${code.slice(3)}\n`);
   expect(await screen.findByText("Step 1 of 3")).toBeOnTheScreen();

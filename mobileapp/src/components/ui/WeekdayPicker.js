@@ -45,7 +45,8 @@ export default function WeekdayPicker({ value, onChange }) {
 const stylesFor = ({ colors, space, radius }) => ({
   week: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
   day: {
-    minWidth: "22.5%",
+    flexBasis: "22%",
+    flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

@@ -2,7 +2,8 @@ import Trash from "lucide-react-native/icons/trash";
 import Button from "../../components/ui/Button";
 import Page from "../../components/ui/Page";
 import ProblemText from "../../components/ui/ProblemText";
-import useConfirm from "../../hooks/useConfirm";
+import { toastDone } from "../../components/ui/Toasts";
+import useDeletion from "../../hooks/useDeletion";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
 import { useDeleteSleepMutation } from "../../store/clock";
 import SleepFields from "./SleepFields";
@@ -11,24 +12,24 @@ import useSleepForm from "./useSleepForm";
 export default function EditSleep({ original }) {
   const form = useSleepForm({ original });
   const leave = useLeaveGuard(form.hasEdits);
-  const confirm = useConfirm();
+  const askToDelete = useDeletion();
   const [deleteSleep] = useDeleteSleepMutation();
   const isManual = original.source === "manual";
 
   async function save() {
-    if (!form.hasEdits || (await form.save())) leave();
+    if (!(await form.save())) return;
+    toastDone("Sleep saved");
+    leave();
   }
 
-  async function askToDelete() {
-    const agreed = await confirm({
+  async function remove() {
+    const isDeleted = await askToDelete({
       title: "Delete this sleep?",
       message: "If it replaced a night from your health data, that night comes back.",
-      action: "Delete",
-      destroys: true,
+      done: "Sleep deleted",
+      run: () => deleteSleep(original.id),
     });
-    if (!agreed) return;
-    const { error } = await deleteSleep(original.id);
-    if (!error) leave();
+    if (isDeleted) leave();
   }
 
   const footer = (
@@ -41,7 +42,7 @@ export default function EditSleep({ original }) {
   return (
     <Page kind="sheet" title={isManual ? "Edit sleep" : "Correct the times"} footer={footer}>
       <SleepFields form={form} />
-      {isManual && <Button kind="danger" icon={Trash} label="Delete sleep" onPress={askToDelete} />}
+      {isManual && <Button kind="danger" icon={Trash} label="Delete sleep" onPress={remove} />}
     </Page>
   );
 }

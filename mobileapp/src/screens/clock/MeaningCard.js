@@ -34,7 +34,7 @@ export default function MeaningCard({ chronotype }) {
       <Hairline />
       <Text color="soft">{placeAmongAdults(amongAdults)}</Text>
       <Text variant="caption" color="quiet">
-        From the self-reported sleep times of 9,021 adults in the CDC’s NHANES survey, 2017–2020.
+        From the self-reported sleep times of 9,021 adults in NHANES, a CDC survey, 2017–2020.
       </Text>
     </Card>
   );

@@ -40,7 +40,7 @@ function footnoteOf(days) {
   return [
     missing > 0 && `No night on ${countOf(missing, "date")}.`,
     hasNaps &&
-      `A night is a date’s longest sleep, if it lasts ${formatLength(SHORTEST_NIGHT_MINUTES)} or more. Naps are not counted.`,
+      `A night is a date's longest sleep, if it lasts ${formatLength(SHORTEST_NIGHT_MINUTES)} or more. Naps are not counted.`,
   ]
     .filter(Boolean)
     .join(" ");

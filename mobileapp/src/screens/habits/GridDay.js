@@ -10,14 +10,14 @@ import { formatDate } from "../../rules/format";
 export default function GridDay({ date, marking, onPress }) {
   const styles = useStyles(stylesFor);
   if (!marking) return null;
-  const { isDue, isChecked, canCheck } = marking;
+  const { isDue, isSinceAdded, isChecked, canCheck } = marking;
 
   const square = (
     <View
       aria-hidden
       style={[
         styles.square,
-        isDue && styles.due,
+        isDue && isSinceAdded && styles.due,
         canCheck && styles.open,
         isChecked && styles.checked,
       ]}

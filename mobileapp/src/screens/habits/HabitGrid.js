@@ -24,7 +24,8 @@ export default function HabitGrid({ habit }) {
   const styles = useStyles(stylesFor);
   const checkOff = useCheckOff();
   const daysByDate = Object.fromEntries(habit.grid.map((day) => [day.date, day]));
-  const months = [...new Set(habit.grid.map((day) => day.date.slice(0, 7)))];
+  // The latest month comes first, because it holds the days that can be checked.
+  const months = [...new Set(habit.grid.map((day) => day.date.slice(0, 7)))].reverse();
   const checkedCount = habit.grid.filter((day) => day.isChecked).length;
 
   const toggle = ({ dateString: date }) =>

@@ -5,6 +5,7 @@ import Field from "../../components/ui/Field";
 import Page from "../../components/ui/Page";
 import ProblemText from "../../components/ui/ProblemText";
 import TextField from "../../components/ui/TextField";
+import { toastDone } from "../../components/ui/Toasts";
 import WeekdayPicker from "../../components/ui/WeekdayPicker";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
 import { daysProblem, nameProblem } from "../../rules/habits";
@@ -29,17 +30,19 @@ export default function HabitSheet({ route }) {
     setHasTriedToSave(true);
     if (nameProblem(name) || daysProblem(days)) return;
     const result = await saveHabit({ id: habit.id, name, days, reminderTime });
-    if (!result.error) leave();
+    if (result.error) return;
+    toastDone("Habit saved");
+    leave();
   }
 
   return (
     <Page
       kind="sheet"
-      title={habit.id ? "Edit habit" : "New habit"}
+      title={habit.id ? "Edit habit" : "Add a habit"}
       footer={
         <>
           <ProblemText>{error?.refusal}</ProblemText>
-          <Button label="Save habit" busy={isLoading || isSuccess} onPress={save} />
+          <Button label="Save" busy={isLoading || isSuccess} onPress={save} />
         </>
       }
     >

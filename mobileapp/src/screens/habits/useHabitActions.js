@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { toastDone, toastProblem } from "../../components/ui/Toasts";
 import { useAsk } from "../../context/DialogContext";
-import useConfirm from "../../hooks/useConfirm";
+import useDeletion from "../../hooks/useDeletion";
 import { useDeleteHabitMutation, useSetArchivedMutation } from "../../store/habits";
 import HabitMenu from "./HabitMenu";
 
@@ -9,7 +9,7 @@ import HabitMenu from "./HabitMenu";
 export default function useHabitActions(habit, { onDeleted } = {}) {
   const navigation = useNavigation();
   const ask = useAsk();
-  const confirm = useConfirm();
+  const askToDelete = useDeletion();
   const [setArchived] = useSetArchivedMutation();
   const [deleteHabit] = useDeleteHabitMutation();
 
@@ -30,17 +30,13 @@ export default function useHabitActions(habit, { onDeleted } = {}) {
   }
 
   async function remove() {
-    const isSure = await confirm({
+    const isDeleted = await askToDelete({
       title: "Delete this habit?",
       message: `“${habit.name}” and all its checks will be gone for good.`,
-      action: "Delete habit",
-      destroys: true,
+      done: "Habit deleted",
+      run: () => deleteHabit(habit.id),
     });
-    if (!isSure) return;
-    const { error } = await deleteHabit(habit.id);
-    if (error) return;
-    toastDone("Habit deleted");
-    onDeleted?.();
+    if (isDeleted) onDeleted?.();
   }
 
   async function openMenu() {

@@ -27,8 +27,8 @@ export default function DaysNeededCard({ scores }) {
         />
       ))}
       <Text variant="caption" color="quiet">
-        Any of the last {SCORE_DAYS} days will do, so you can fill in the past week now. Today
-        counts from tomorrow.
+        Any of the {SCORE_DAYS} days up to yesterday will do, so you can fill them in now. Today
+        counts from tomorrow, and so does last night.
       </Text>
       <Pair narrowest={110}>
         <Button label="Add sleep" onPress={() => navigation.navigate("Sleep")} />

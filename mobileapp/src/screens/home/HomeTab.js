@@ -60,12 +60,12 @@ export default function HomeTab({ navigation }) {
         />
       }
     >
-      <SyncBanner />
       <Loaded query={query}>
         {({ daily, current, weekChange, leastSteady }) => (
           <>
             <TotalCard total={current.total} weekChange={weekChange} leastSteady={leastSteady} />
             <RhythmTiles scores={current} />
+            <SyncBanner />
             {current.total === null && <DaysNeededCard scores={current} />}
             {daily.some((day) => day.total !== null) && <ScoreLineCard daily={daily} />}
           </>

@@ -6,6 +6,7 @@ import TextField from "../../components/ui/TextField";
 import { toastDone } from "../../components/ui/Toasts";
 import { useDevice } from "../../context/DeviceContext";
 import useConfirm from "../../hooks/useConfirm";
+import useDeletion from "../../hooks/useDeletion";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
 import { suggestLabel } from "../../rules/mealLabels";
 import { doubtAbout } from "../../rules/mealTimeDoubt";
@@ -21,6 +22,7 @@ const LONGEST_NOTE = 500;
 export default function MealForm({ title, meal, dayStart, isSaved }) {
   const device = useDevice();
   const confirm = useConfirm();
+  const askToDelete = useDeletion();
   const momentText = useMomentText();
   const [saveTypedMeal, saving] = useSaveTypedMealMutation();
   const [eraseMeal, erasing] = useEraseMealMutation();
@@ -54,20 +56,16 @@ export default function MealForm({ title, meal, dayStart, isSaved }) {
     leave();
   }
 
-  async function askToDelete() {
-    const isSure = await confirm({
+  async function remove() {
+    const isDeleted = await askToDelete({
       title: "Delete this meal?",
       message: meal.photoUri
         ? "Daykeel's copy of the photo goes too. The one in your library stays."
         : "It will no longer count towards your scores.",
-      action: "Delete",
-      destroys: true,
+      done: "Meal deleted",
+      run: () => eraseMeal(meal.id),
     });
-    if (!isSure) return;
-    const { error } = await eraseMeal(meal.id);
-    if (error) return;
-    toastDone("Meal deleted");
-    leave();
+    if (isDeleted) leave();
   }
 
   return (
@@ -95,7 +93,7 @@ export default function MealForm({ title, meal, dayStart, isSaved }) {
           kind="danger"
           icon={Trash}
           busy={erasing.isLoading}
-          onPress={askToDelete}
+          onPress={remove}
         />
       )}
     </Page>

@@ -30,24 +30,30 @@ export default function HealthStep() {
       {!isMissing && (
         <Button label="Connect health data" disabled={!status} busy={isBusy} onPress={connect} />
       )}
-      <Button label="Skip for now" kind="plain" onPress={() => finishOnboarding()} />
+      <Button
+        label="Skip for now"
+        kind={status === "absent" ? "solid" : "plain"}
+        onPress={() => finishOnboarding()}
+      />
     </>
   );
 
   return (
     <Page kind="stack" title="Health data" subtitle="Step 3 of 3" footer={footer}>
-      <MessageCard
-        icon={HeartPulse}
-        title="See your clock at once"
-        message={`Daykeel can read your sleep, steps, heart rate, heart rate variability (HRV) and weight from ${health.name}, starting with the last 30 days.`}
-      >
-        <Text color="soft">
-          It only reads, and the records stay on your phone: the coach gets just your scores,
-          chronotype and social jetlag. If you skip this, you can add records by hand or connect
-          later.
-        </Text>
-      </MessageCard>
       {isMissing && <Notice title="Health access off">{healthAdvice(status, health)}</Notice>}
+      {status !== "absent" && (
+        <MessageCard
+          icon={HeartPulse}
+          title="See your clock at once"
+          message={`Daykeel can read your sleep, steps, heart rate, heart rate variability (HRV) and weight from ${health.name}, starting with the last 30 days.`}
+        >
+          <Text color="soft">
+            It only reads, and the records stay on your phone: the coach gets just your scores,
+            chronotype and social jetlag. If you skip this, you can add records by hand or connect
+            later.
+          </Text>
+        </MessageCard>
+      )}
     </Page>
   );
 }

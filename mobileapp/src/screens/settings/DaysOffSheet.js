@@ -3,6 +3,7 @@ import { shallowEqual } from "react-redux";
 import DaysOffPicker from "../../components/DaysOffPicker";
 import Button from "../../components/ui/Button";
 import Page from "../../components/ui/Page";
+import { toastDone } from "../../components/ui/Toasts";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
 import { useUpdateUserMutation, useUserQuery } from "../../store/user";
 
@@ -14,14 +15,16 @@ export default function DaysOffSheet() {
 
   async function save() {
     const { error } = await updateUser({ daysOff });
-    if (!error) leave();
+    if (error) return;
+    toastDone("Days off saved");
+    leave();
   }
 
   return (
     <Page
       kind="sheet"
       title="Your week"
-      footer={<Button label="Save days off" busy={isLoading} onPress={save} />}
+      footer={<Button label="Save" busy={isLoading} onPress={save} />}
     >
       <DaysOffPicker value={daysOff} onChange={setDaysOff} />
     </Page>

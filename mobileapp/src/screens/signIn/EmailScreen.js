@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import Mark from "../../components/Mark";
 import Button from "../../components/ui/Button";
+import Notice from "../../components/ui/Notice";
 import Page from "../../components/ui/Page";
 import Text from "../../components/ui/Text";
 import TextField from "../../components/ui/TextField";
@@ -11,9 +12,9 @@ import useSignInCall from "./useSignInCall";
 
 export default function EmailScreen({ navigation }) {
   const styles = useStyles(stylesFor);
-  const { requestCode } = useSession();
+  const { requestCode, expiredEmail, isDeleted } = useSession();
   const { attempt, isBusy, problem } = useSignInCall();
-  const [email, setEmail] = useState("");
+  const [email, setEmail] = useState(expiredEmail ?? "");
 
   const askForCode = () =>
     attempt(async () => {
@@ -33,6 +34,8 @@ export default function EmailScreen({ navigation }) {
           A steady body clock for an unsteady life.
         </Text>
       </View>
+      {expiredEmail && <Notice>Sign in again. Your data is still on this phone.</Notice>}
+      {isDeleted && <Notice>Your data has been deleted.</Notice>}
       <TextField
         label="Email"
         placeholder="you@example.com"

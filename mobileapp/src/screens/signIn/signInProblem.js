@@ -1,8 +1,8 @@
 import { countOf } from "../../rules/format";
 
 const FIELD_PROBLEMS = {
-  email: "Enter your full email address, such as you@example.com",
-  code: "Enter the six digits from the email",
+  email: "Enter your full email address, such as you@example.com.",
+  code: "Enter the six digits from the email.",
 };
 
 function waitText(seconds) {
