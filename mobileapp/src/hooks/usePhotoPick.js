@@ -13,7 +13,8 @@ const PICK_FAILED = {
 
 /** Two ways into the import: `pick` opens the picker, and `resume` takes up an interrupted pick. */
 export default function usePhotoPick() {
-  const { photos, reportError } = useDevice();
+  const device = useDevice();
+  const { photos } = device;
   const navigation = useNavigation();
   const confirm = useConfirm();
   const [isPicking, setIsPicking] = useState(false);
@@ -23,7 +24,7 @@ export default function usePhotoPick() {
   async function importFrom(getPhotos) {
     setIsPicking(true);
     const picked = await getPhotos().catch((error) => {
-      reportError(error);
+      device.reportError(error);
       return null;
     });
     setIsPicking(false);

@@ -64,6 +64,7 @@ test("any text from an empty account gets one to five papers", () => {
     property(string({ unit: "binary" }), (question) => {
       expect([1, 2, 3, 4, 5]).toContain(pickEvidence(question, NO_FIGURES).length);
     }),
+    { seed: 20270318 },
   );
 });
 

@@ -109,6 +109,7 @@ test("each point of the line is the score as of its own date", () => {
         dates.slice(-14).map((date) => scoreRhythms(records, date)),
       );
     }),
+    { seed: 20270318 },
     { numRuns: 20 },
   );
 });

@@ -15,9 +15,10 @@ export default function PrivacySummary() {
         icon={Server}
         title="What our server gets"
         detail={
-          "It keeps your email, your sign-ins and a daily count of coach messages. A question to " +
-          "the coach takes your last 10 messages, 14 days of scores, chronotype and social jetlag " +
-          "with it. The server passes those to an AI model and does not store them."
+          "It keeps your email, your sign-ins, a daily count of coach messages and, for under two " +
+          "hours after a sign-in, a scrambled form of your IP address. A question to the coach takes " +
+          "your last 10 messages, 14 days of scores, chronotype and social jetlag with it. The server " +
+          "passes those to an AI model and does not store them."
         }
       />
     </RowGroup>
