@@ -29,7 +29,7 @@ export function madeUpDay(date, timeZone) {
     });
   }
 
-  const weighing = {
+  const weight = {
     externalId: `weight-${date}`,
     at: atHour(wake + 0.2),
     kg: 72.5 + 0.6 * wobble(date, 5),
@@ -43,6 +43,6 @@ export function madeUpDay(date, timeZone) {
       at: atHour(Math.round(wake) + index),
       count: Math.round(usual * (1 + 0.7 * wobble(date, 10 + index))),
     })),
-    weight: [1, 4].includes(weekdayOf(date)) ? [weighing] : [],
+    weight: [1, 4].includes(weekdayOf(date)) ? [weight] : [],
   };
 }

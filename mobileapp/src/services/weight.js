@@ -4,7 +4,7 @@ import { writeManualWeight } from "../storage/weightEntries";
 import Refusal from "./Refusal";
 
 /** Adds a manual weight, or changes the `original`. */
-export async function saveWeighing({ database, device }, { original, wallTime, kg }) {
+export async function saveWeight({ database, device }, { original, wallTime, kg }) {
   const timeZone = device.clock.timeZone();
   const at = original
     ? editedTime(original.at, wallTime, timeZone)

@@ -1,19 +1,19 @@
-import { saveWeighing } from "../services/weight";
+import { saveWeight } from "../services/weight";
 import { deleteManualWeight, readLatestWeights } from "../storage/weightEntries";
 import { api } from "./api";
 
-export const { useWeighingsQuery, useSaveWeighingMutation, useDeleteWeighingMutation } =
+export const { useWeightsQuery, useSaveWeightMutation, useDeleteWeightMutation } =
   api.injectEndpoints({
     endpoints: (build) => ({
-      weighings: build.query({
+      weights: build.query({
         query: (count) => (account) => readLatestWeights(account.database, count),
         providesTags: ["Weight"],
       }),
-      saveWeighing: build.mutation({
-        query: (entry) => (account) => saveWeighing(account, entry),
+      saveWeight: build.mutation({
+        query: (entry) => (account) => saveWeight(account, entry),
         invalidatesTags: ["Weight"],
       }),
-      deleteWeighing: build.mutation({
+      deleteWeight: build.mutation({
         query: (id) => (account) => deleteManualWeight(account.database, id),
         invalidatesTags: ["Weight"],
       }),

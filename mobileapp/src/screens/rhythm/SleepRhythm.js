@@ -3,6 +3,7 @@ import SleepRows from "../../components/charts/SleepRows";
 import Card from "../../components/ui/Card";
 import useTimeFormat from "../../hooks/useTimeFormat";
 import { formatLength } from "../../rules/format";
+import { SHORTEST_NIGHT_MINUTES } from "../../rules/nights";
 import { minutesBetween } from "../../rules/time";
 import FormulaCard from "./FormulaCard";
 import RecordList from "./RecordList";
@@ -32,7 +33,7 @@ export default function SleepRhythm({ scores, days, laterDays }) {
         rhythm="sleep"
         scores={scores}
         measured="Your mid-sleep"
-        needs="nights of 3 hours or more"
+        needs={`nights of ${SHORTEST_NIGHT_MINUTES / 60} hours or more`}
       />
       {summary && (
         <Card title={`${days.length} nights`}>

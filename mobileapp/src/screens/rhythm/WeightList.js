@@ -11,7 +11,7 @@ import { weightIn } from "../../rules/amounts";
 import { formatDateFrom } from "../../rules/format";
 import { dateOf } from "../../rules/time";
 import { useUserQuery } from "../../store/user";
-import { useWeighingsQuery } from "../../store/weight";
+import { useWeightsQuery } from "../../store/weight";
 import useSourceText from "./useSourceText";
 
 const SHOWN_AT_FIRST = 3;
@@ -36,7 +36,7 @@ function WeightRow({ entry }) {
 
 export default function WeightList() {
   const [count, setCount] = useState(SHOWN_AT_FIRST);
-  const query = useWeighingsQuery(count);
+  const query = useWeightsQuery(count);
   return (
     <>
       <Text role="heading" variant="subheading">

@@ -4,7 +4,7 @@ import { WEIGHT_RANGES, readKilograms, weightIn } from "../../rules/amounts";
 import { clockOf, dateOf } from "../../rules/time";
 import { presentTime } from "../../services/present";
 import { useUserQuery } from "../../store/user";
-import { useDeleteWeighingMutation, useSaveWeighingMutation } from "../../store/weight";
+import { useDeleteWeightMutation, useSaveWeightMutation } from "../../store/weight";
 import AmountPage from "./AmountPage";
 import useAmountForm from "./useAmountForm";
 
@@ -15,8 +15,8 @@ export default function WeightSheet({ route }) {
   const original = route.params?.entry;
   const device = useDevice();
   const { weightUnit: unit } = useUserQuery().data;
-  const [saveWeighing] = useSaveWeighingMutation();
-  const [deleteWeighing] = useDeleteWeighingMutation();
+  const [saveWeight] = useSaveWeightMutation();
+  const [deleteWeight] = useDeleteWeightMutation();
   const { from, to } = WEIGHT_RANGES[unit];
 
   const at = original?.at ?? presentTime(device);
@@ -26,7 +26,7 @@ export default function WeightSheet({ route }) {
     initial: { text: shown, date: dateOf(at), clock: Math.floor(clockOf(at)) },
     // The text is rounded, so left as it is it must not change the stored weight.
     read: (text) => (original && text === shown ? original.kg : readKilograms(text, unit)),
-    write: (kg, wallTime) => saveWeighing({ original, wallTime, kg }),
+    write: (kg, wallTime) => saveWeight({ original, wallTime, kg }),
   });
 
   return (
@@ -40,7 +40,7 @@ export default function WeightSheet({ route }) {
         <Button
           kind="danger"
           label="Delete weight"
-          onPress={() => form.remove(DELETION, () => deleteWeighing(original.id))}
+          onPress={() => form.remove(DELETION, () => deleteWeight(original.id))}
         />
       )}
     </AmountPage>
