@@ -1,18 +1,26 @@
+import { addDays } from "./dates";
 import { groupBy } from "./groupBy";
-import { instantOf } from "./time";
+import { DAY_MINUTES, minutesBetween } from "./time";
 import { minutesIntoDay, wakingDateOf } from "./wakingDay";
 
 export const FEWEST_STEPS = 500;
 
 const HALF_HOUR = 30;
 
-/** A manual bucket hides the health bucket of the same hour: that is how an hour is corrected. */
+/** Hours from two zones can overlap in part. */
+export const hoursOverlap = (a, b) => Math.abs(minutesBetween(a, b)) < 60;
+
+/** The calendar date on which a waking day reaches `clock`. */
+export const calendarDateOf = (wakingDate, clock, dayStart) =>
+  addDays(wakingDate, -Math.floor((clock - dayStart) / DAY_MINUTES));
+
+/** A manual bucket hides the health buckets that it overlaps: that is how an hour is corrected. */
 function withoutHidden(buckets) {
   const manual = buckets.filter((bucket) => bucket.source === "manual");
-  const manualHours = new Set(manual.map((bucket) => instantOf(bucket.hourStart)));
+  const isCorrected = (hourStart) => manual.some((own) => hoursOverlap(own.hourStart, hourStart));
   return buckets.filter(
     ({ source, isDayLong, hourStart }) =>
-      source === "manual" || isDayLong || !manualHours.has(instantOf(hourStart)),
+      source === "manual" || isDayLong || !isCorrected(hourStart),
   );
 }
 

@@ -1,5 +1,6 @@
 import { formatSteps } from "../rules/amounts";
 import { formatDate } from "../rules/format";
+import { hoursOverlap } from "../rules/stepDays";
 import { dateOf, instantOf } from "../rules/time";
 import { editedTime, wallTimeInZone } from "../rules/timeZone";
 import { scoreWindow, wakingDateOf } from "../rules/wakingDay";
@@ -44,7 +45,8 @@ export async function saveStepHour(account, { original, wallTime, count }) {
   await refuseUnlistedHour(account, hourStart);
 
   const other = stored.find(
-    (bucket) => bucket.source === "manual" && bucket.hourStart === hourStart && bucket.id !== id,
+    (bucket) =>
+      bucket.source === "manual" && bucket.id !== id && hoursOverlap(bucket.hourStart, hourStart),
   );
   if (other) {
     throw new Refusal(`You already entered ${formatSteps(other.count)} for that hour.`);

@@ -39,6 +39,24 @@ describe("steps", () => {
     expect(await phone.rows("SELECT hourStart FROM stepBuckets")).toEqual([{ hourStart: NINE }]);
   });
 
+  test("02:00 added on a day's page is listed on that page", async () => {
+    const phone = await startAndTap([/^Activity:/, /Wed 17 Mar/, "Add steps"], ownSteps);
+    await pick(phone, "Hour", 2 * 60);
+    await saveAs("Steps in the hour", "300");
+    expect(await screen.findByText("300 steps")).toBeOnTheScreen();
+  });
+
+  test("a date that the user picked there stays when the hour changes", async () => {
+    const phone = await startAndTap([/^Activity:/, /Wed 17 Mar/, "Add steps"], ownSteps);
+    await pick(phone, "Date", "2027-03-15");
+    await pick(phone, "Hour", 2 * 60);
+    await saveAs("Steps in the hour", "300");
+    await screen.findByText("Steps saved");
+    expect(await phone.rows("SELECT hourStart FROM stepBuckets WHERE count = 300")).toEqual([
+      { hourStart: march(15, "02:00") },
+    ]);
+  });
+
   test("an impossible count gets the range", async () => {
     await startAndTap(TO_NEW_HOUR);
     await saveAs("Steps in the hour", "90000");

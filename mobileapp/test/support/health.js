@@ -1,5 +1,6 @@
 import { instantOf } from "../../src/rules/time";
 import { askForHealthAccess } from "../../src/services/healthSync";
+import { openTestAccount } from "./testAccount";
 
 /** A session as a HealthSource gives it. */
 export const sleepPiece = ({ start, end }) => ({
@@ -19,3 +20,9 @@ export const connectedTo = (records) => (account) => {
   Object.assign(account.device.health.records, records);
   return askForHealthAccess(account);
 };
+
+export async function connectedAccount(records) {
+  const account = await openTestAccount();
+  await connectedTo(records)(account);
+  return account;
+}

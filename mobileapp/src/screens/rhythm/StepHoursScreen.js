@@ -32,6 +32,9 @@ export default function StepHoursScreen({ navigation, route }) {
   const { thisHour } = usePresent();
   const query = useRhythmsQuery(thisHour);
 
+  const addSteps = () =>
+    navigation.navigate("Steps", { day: { date, start: query.data.scores.dayStart } });
+
   function listOf({ days, laterDays }) {
     const steps = [...days, ...laterDays].find((day) => day.date === date)?.steps;
     if (!steps) return <Text color="soft">No steps on this day.</Text>;
@@ -53,7 +56,7 @@ export default function StepHoursScreen({ navigation, route }) {
       kind="stack"
       title="Steps"
       subtitle={formatDate(date, "long")}
-      footer={<Button label="Add steps" onPress={() => navigation.navigate("Steps", { date })} />}
+      footer={query.data && <Button label="Add steps" onPress={addSteps} />}
     >
       <Loaded query={query}>{listOf}</Loaded>
     </Page>

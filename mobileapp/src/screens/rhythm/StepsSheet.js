@@ -4,6 +4,7 @@ import { useDevice } from "../../context/DeviceContext";
 import { usePresent } from "../../context/PresentContext";
 import useTimeFormat from "../../hooks/useTimeFormat";
 import { MOST_STEPS_AN_HOUR, formatCount, readStepCount } from "../../rules/amounts";
+import { calendarDateOf } from "../../rules/stepDays";
 import { HOUR_MS, clockOf, dateOf, instantOf } from "../../rules/time";
 import { timeInZone } from "../../rules/timeZone";
 import { useDeleteStepHourMutation, useSaveStepHourMutation } from "../../store/steps";
@@ -14,9 +15,12 @@ const TITLES = { manual: "Edit steps", health: "Correct steps" };
 
 const onTheHour = (clock) => Math.floor(clock / 60) * 60;
 
-/** Takes `{ bucket }` to edit or correct it, `{ date }` to add on that date, or nothing. */
+/**
+ * Takes `{ bucket }` to edit or correct it, `{ day: { date, start } }` to add to that waking day,
+ * or nothing.
+ */
 export default function StepsSheet({ route }) {
-  const { bucket: original, date } = route.params ?? {};
+  const { bucket: original, day } = route.params ?? {};
   const { health } = useDevice();
   const { thisHour, timeZone } = usePresent();
   const { clockSpanText } = useTimeFormat();
@@ -24,16 +28,24 @@ export default function StepsSheet({ route }) {
   const [deleteStepHour] = useDeleteStepHourMutation();
 
   const hourStart = original?.hourStart ?? timeInZone(instantOf(thisHour) - HOUR_MS, timeZone);
+  const dateInDay = (clock) => day && calendarDateOf(day.date, clock, day.start);
   const form = useAmountForm({
     noun: "Steps",
     initial: {
       text: original ? String(original.count) : "",
-      date: date ?? dateOf(hourStart),
+      date: dateInDay(clockOf(hourStart)) ?? dateOf(hourStart),
       clock: clockOf(hourStart),
     },
     read: readStepCount,
     write: (count, wallTime) => saveStepHour({ original, wallTime, count }),
   });
+
+  // A waking day spans two dates, so the date follows the hour unless the user chose another.
+  function pickHour(picked) {
+    const clock = onTheHour(picked);
+    const isInDay = form.date === dateInDay(form.clock);
+    form.edit({ clock, date: isInDay ? dateInDay(clock) : form.date });
+  }
 
   const deletion = {
     title: "Delete these steps?",
@@ -46,7 +58,7 @@ export default function StepsSheet({ route }) {
       form={form}
       amountField={{ label: "Steps in the hour", inputMode: "numeric" }}
       rangeText={`Enter a whole number from 0 to ${formatCount(MOST_STEPS_AN_HOUR)}.`}
-      timeField={{ label: "Hour", onChange: (clock) => form.edit({ clock: onTheHour(clock) }) }}
+      timeField={{ label: "Hour", onChange: pickHour }}
     >
       <Notice>
         For {clockSpanText({ from: form.clock, to: form.clock + 60 })}. Your count takes the place
