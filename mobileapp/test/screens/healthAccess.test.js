@@ -54,11 +54,15 @@ test("access turned on outside the app is noticed on return", async () => {
   expect(screen.queryByText("Health access off")).toBeNull();
 });
 
-test("onboarding offers access once a missing store has been installed", async () => {
+test("onboarding leads to where a missing store can be installed", async () => {
   const phone = await startAtThirdStep({ store: "needsInstall" });
   await tap("Get Health Connect");
   expect(phone.device.health.opened).toEqual(["install"]);
+});
 
+test("onboarding offers access once a missing store has been installed", async () => {
+  const phone = await startAtThirdStep({ store: "needsInstall" });
+  await screen.findByRole("button", { name: "Get Health Connect" });
   phone.device.health.store = "ready";
   await setClock(phone, { now: march(18, "12:01") });
   expect(await screen.findByRole("button", { name: "Connect health data" })).toBeOnTheScreen();
