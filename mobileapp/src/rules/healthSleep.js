@@ -1,16 +1,25 @@
 import { offsetsIn, timeOfRecord } from "./healthOffsets";
 import { joinSleep, overlaps } from "./nights";
+import { sum } from "./statistics";
 import { instantOf, timeAtOffset } from "./time";
 
-/** A phone with no watch records only time in bed, which is used where no sleep was recorded. */
+/** The share of a stay in bed that a sleep covers, from 0 to 1. */
+function shareOf(stay, sleep) {
+  const [from, to] = [instantOf(stay.start), instantOf(stay.end)];
+  const overlap = Math.min(to, instantOf(sleep.end)) - Math.max(from, instantOf(sleep.start));
+  return Math.max(overlap, 0) / (to - from);
+}
+
+/** Time in bed stands for the night when sleep covers under half of it: no watch, or a flat one. */
 function joinPieces(pieces) {
   const asleep = joinSleep(pieces.filter((piece) => !piece.isInBed));
   const inBed = joinSleep(pieces.filter((piece) => piece.isInBed));
-  return [...asleep, ...inBed.filter((stay) => !asleep.some((sleep) => overlaps(sleep, stay)))];
+  const lacksSleep = (stay) => sum(asleep.map((sleep) => shareOf(stay, sleep))) < 0.5;
+  return joinSleep([...asleep, ...inBed.filter(lacksSleep)]);
 }
 
-/** Makes sessions of a HealthSource's pieces, and keeps those that end from `from` on. */
-export function sessionsFromHealth(records, { stored, from, timeZone }) {
+/** Makes sessions of a HealthSource's pieces. */
+export function sessionsFromHealth(records, { stored, timeZone }) {
   const fallback = offsetsIn(timeZone);
   const pieces = records
     .map((piece) => ({
@@ -42,7 +51,5 @@ export function sessionsFromHealth(records, { stored, from, timeZone }) {
     };
   }
 
-  return joinPieces(pieces)
-    .filter((session) => instantOf(session.end) >= from)
-    .map(withOffsets);
+  return joinPieces(pieces).map(withOffsets);
 }

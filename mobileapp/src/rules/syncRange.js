@@ -11,6 +11,8 @@ const midnightOn = (date, timeZone) => instantOf(wallTimeInZone(wallTimeOf(date,
 export const midnightBefore = (instant, timeZone) =>
   midnightOn(dateOf(timeInZone(instant, timeZone)), timeZone);
 
+export const isInRange = (instant, { from, to }) => from <= instant && instant < to;
+
 /**
  * The instants `{ from, to }` to read one type between. Watches upload days late, so the range
  * reaches back to the type's newest stored record. `lastSyncAt` and `newestStored` may be null.
@@ -18,7 +20,8 @@ export const midnightBefore = (instant, timeZone) =>
 export function syncRange({ now, lastSyncAt, newestStored, timeZone }) {
   const furthest = instantOf(now) - FURTHEST_REACH_MS;
   const sinceNewest = newestStored ? Math.max(instantOf(newestStored), furthest) : furthest;
-  const sinceLastSync = instantOf(lastSyncAt ?? now) - OVERLAP_MS;
+  // The last sync lies in the future once the phone's date is set back.
+  const sinceLastSync = Math.min(instantOf(lastSyncAt ?? now), instantOf(now)) - OVERLAP_MS;
   return {
     from: midnightBefore(Math.min(sinceNewest, sinceLastSync), timeZone),
     to: midnightOn(addDays(dateOf(now), 1), timeZone),

@@ -1,19 +1,30 @@
-import { HOUR_MS } from "../rules/time";
+import { HOUR_MS, MINUTE_MS } from "../rules/time";
 import ClosedError from "../storage/ClosedError";
 import { readSyncState, updateSyncState } from "../storage/syncState";
 import { importHealth } from "./healthImport";
 import { presentTime } from "./present";
 
 const SYNC_INTERVAL_MS = 6 * HOUR_MS;
+const FIRST_RETRY_MS = 2 * MINUTE_MS;
 
 // How each open account's syncing is going. None of it need outlive the app: a launch syncs anew.
 const progressByAccount = new WeakMap();
 
 function progressOf(account) {
   if (!progressByAccount.has(account)) {
-    progressByAccount.set(account, { running: null, outcome: null, dueAt: 0 });
+    progressByAccount.set(account, {
+      running: null,
+      outcome: null,
+      failures: 0,
+      triedAt: 0,
+      wait: 0,
+    });
   }
   return progressByAccount.get(account);
+}
+
+function reportUnlessClosed({ device }, error) {
+  if (!(error instanceof ClosedError)) device.reportError(error);
 }
 
 async function syncIfAllowed(account) {
@@ -28,19 +39,30 @@ async function syncIfAllowed(account) {
 
   const now = presentTime(device);
   const hasRecords = await importHealth(account, { now, lastSyncAt });
-  await updateSyncState(settings, { lastSyncAt: now });
+  // The records are stored by now. Without this time, the next sync only reads further back.
+  await updateSyncState(settings, { lastSyncAt: now }).catch((error) =>
+    reportUnlessClosed(account, error),
+  );
   return hasRecords ? "synced" : "empty";
+}
+
+function waitAfter({ outcome, failures }) {
+  // While access is off a sync stays due, which notices when it is turned on outside the app.
+  if (outcome === "off") return 0;
+  if (outcome !== "failed") return SYNC_INTERVAL_MS;
+  return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), SYNC_INTERVAL_MS);
 }
 
 async function runSync(account, progress) {
   try {
     progress.outcome = await syncIfAllowed(account);
   } catch (error) {
-    if (!(error instanceof ClosedError)) account.device.reportError(error);
+    reportUnlessClosed(account, error);
     progress.outcome = "failed";
   }
-  // While access is off a sync stays due, which notices when it is turned on outside the app.
-  progress.dueAt = progress.outcome === "off" ? 0 : account.device.clock.now() + SYNC_INTERVAL_MS;
+  progress.failures = progress.outcome === "failed" ? progress.failures + 1 : 0;
+  progress.triedAt = account.device.clock.now();
+  progress.wait = waitAfter(progress);
   progress.running = null;
   return progress.outcome;
 }
@@ -52,7 +74,11 @@ export function syncHealth(account) {
   return progress.running;
 }
 
-export const isSyncDue = (account) => account.device.clock.now() >= progressOf(account).dueAt;
+export function isSyncDue(account) {
+  const { triedAt, wait } = progressOf(account);
+  // Either way round, or a phone whose date was set back would wait for the old date to return.
+  return Math.abs(account.device.clock.now() - triedAt) >= wait;
+}
 
 export async function askForHealthAccess(account) {
   const permission = await account.device.health.askPermission();
@@ -64,7 +90,7 @@ export async function askForHealthAccess(account) {
 /** The user may allow more types there, so a sync is due when they come back. */
 export async function openHealthSwitches(account) {
   await account.device.health.openSettings();
-  progressOf(account).dueAt = 0;
+  progressOf(account).wait = 0;
 }
 
 function statusOf({ availability, permission, outcome }) {

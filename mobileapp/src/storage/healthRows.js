@@ -15,19 +15,20 @@ function healthRowsIn(table, timeColumn, otherColumns) {
     },
 
     /**
-     * Stores the `rows` that were read from the instant `from` on, and deletes the health rows that
-     * are no longer among them. An empty stretch may be a refusal or a new phone, so nothing before
-     * the date of the earliest row is deleted.
+     * Stores the `rows` of a range of instants, and deletes the health rows there that are no
+     * longer among them. An empty stretch may be a refusal or a new phone, so nothing before the
+     * date of the earliest row is deleted.
      */
-    async mirror(database, rows, from) {
+    async mirror(database, rows, { from, to }) {
       if (rows.length === 0) return;
       const [firstDate] = rows.map((row) => dateOf(row[timeColumn])).sort();
       const json = JSON.stringify(rows);
       await database.run(
         `DELETE FROM ${table}
-         WHERE source = 'health' AND "${timeColumn}" >= ? AND unixepoch("${timeColumn}") >= ?
+         WHERE source = 'health' AND "${timeColumn}" >= ?
+           AND unixepoch("${timeColumn}") >= ? AND unixepoch("${timeColumn}") < ?
            AND id NOT IN (SELECT value ->> 'id' FROM json_each(?))`,
-        [firstDate, from / 1000, json],
+        [firstDate, from / 1000, to / 1000, json],
       );
       await database.run(
         `INSERT INTO ${table} (id, source, ${list((column) => `"${column}"`)})
@@ -43,3 +44,16 @@ function healthRowsIn(table, timeColumn, otherColumns) {
 export const healthSleep = healthRowsIn("sleepSessions", "end", ["start", "externalId"]);
 export const healthSteps = healthRowsIn("stepBuckets", "hourStart", ["count", "isDayLong"]);
 export const healthWeights = healthRowsIn("weightEntries", "at", ["kg", "externalId"]);
+
+/** A night that has grown can come back with another id and date, so overlap finds its old copy. */
+export const deleteReplacedSleep = (database, sessions, firstDate) =>
+  database.run(
+    `DELETE FROM sleepSessions AS stored
+     WHERE source = 'health' AND "end" >= ? AND EXISTS (
+       SELECT 1 FROM json_each(?)
+       WHERE value ->> 'id' <> stored.id
+         AND unixepoch(value ->> 'start') < unixepoch(stored."end")
+         AND unixepoch(value ->> 'end') > unixepoch(stored.start)
+     )`,
+    [firstDate, JSON.stringify(sessions)],
+  );

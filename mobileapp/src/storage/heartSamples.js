@@ -38,17 +38,20 @@ export async function readNewestHeartTime(database, measure) {
 }
 
 /**
- * Stores a HealthSource's samples, and deletes the others of that measure from the instant `from`
- * on. They travel as one JSON text, since a statement for each costs three native calls.
+ * Stores a HealthSource's samples, and deletes the others of that measure between the instants
+ * `from` and `to`. They travel as one JSON text, since a statement for each costs three native
+ * calls.
  */
-export async function mirrorHeartSamples(database, measure, samples, from) {
+export async function mirrorHeartSamples(database, measure, samples, { from, to }) {
   const kind = measure === HEART_RATE_MEASURE ? "hr" : "hrv";
   const json = JSON.stringify(samples.map(({ externalId, at, value }) => [externalId, at, value]));
   await database.run(
     `DELETE FROM heartSamples
-     WHERE measure = ? AND at >= strftime(${UTC_TIME}, ?, 'unixepoch')
+     WHERE measure = ?
+       AND at >= strftime(${UTC_TIME}, ?, 'unixepoch')
+       AND at < strftime(${UTC_TIME}, ?, 'unixepoch')
        AND externalId NOT IN (SELECT value ->> 0 FROM json_each(?))`,
-    [measure, from / 1000, json],
+    [measure, from / 1000, to / 1000, json],
   );
   await database.run(
     `INSERT INTO heartSamples (kind, measure, source, externalId, at, value)

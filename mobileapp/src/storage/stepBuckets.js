@@ -7,6 +7,14 @@ export const readStepsAround = (database, firstDate, lastDate) =>
     [addDays(firstDate, -1), addDays(lastDate, 2)],
   );
 
+/** The `{ hourStart }` of each health bucket from a date on, in the order they were stored. */
+export const readSyncedHoursFrom = (database, firstDate) =>
+  database.all(
+    `SELECT hourStart FROM stepBuckets INDEXED BY stepBucketsByHour
+     WHERE source = 'health' AND hourStart >= ? ORDER BY rowid`,
+    [firstDate],
+  );
+
 export const writeManualSteps = (database, { id, hourStart, count }) =>
   database.run(
     `INSERT INTO stepBuckets (id, hourStart, count, source) VALUES (?, ?, ?, 'manual')

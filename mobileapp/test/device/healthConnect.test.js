@@ -56,3 +56,26 @@ test("a heart rate record that runs into the range keeps its samples in a later 
   await phone.sync({ heartRate });
   expect(await phone.heart()).toHaveLength(3);
 });
+
+describe("a heart rate written every second for half an hour", () => {
+  const heartRate = Array.from({ length: 1800 }, (_, second) => ({
+    id: `beat-${second}`,
+    start: timeAtOffset(instantOf(march(17, "03:00")) + second * 1000, 0),
+    value: 55,
+  }));
+
+  test("keeps one sample a minute, also where a page ends inside a minute", async () => {
+    const phone = await connectedPhone(healthConnect);
+    await phone.sync({ heartRate });
+    expect(await phone.heart()).toHaveLength(30);
+  });
+
+  test("keeps its ids when earlier seconds arrive later", async () => {
+    const phone = await connectedPhone(healthConnect);
+    const ids = () => phone.account.database.all("SELECT externalId FROM heartSamples ORDER BY at");
+    await phone.sync({ heartRate: heartRate.slice(20) });
+    const before = await ids();
+    await phone.sync({ heartRate });
+    expect(await ids()).toEqual(before);
+  });
+});

@@ -40,6 +40,21 @@ describe.each(HEALTH_SOURCES)("$name", (health) => {
     expect(await countRows(phone)).toEqual({ heart: 2, sleep: 1, steps: 1, weights: 1 });
   });
 
+  test("a sync with the phone's date set back deletes nothing later", async () => {
+    const phone = await connectedPhone(health);
+    await phone.sync(ONE_OF_EACH);
+    phone.setClock({ now: march(6, "12:00") });
+    const earlier = { start: march(5, "09:00"), end: march(5, "09:15"), value: 60 };
+    const twoOfEach = Object.entries(ONE_OF_EACH).map(([type, [later]]) => [
+      type,
+      [{ id: `earlier ${type}`, ...earlier }, later],
+    ]);
+    await phone.sync(Object.fromEntries(twoOfEach));
+
+    expect(await countRows(phone)).toMatchObject({ sleep: 2, steps: 2, weights: 2 });
+    expect((await phone.heart()).filter(({ at }) => at === march(17, "03:00"))).toHaveLength(2);
+  });
+
   test("one refused type stops no other", async () => {
     const phone = await connectedPhone(health);
     await phone.sync({ ...ONE_OF_EACH, refused: ["sleep"] });

@@ -7,6 +7,7 @@ const timesOf = (day, offset) => ({
   end: march(day, "07:00", offset),
 });
 const recorded = (day) => ({ id: `night-${day}`, ...timesOf(day) });
+const inBedOnly = (day) => ({ ...recorded(day), stages: [{ stage: "inBed", ...timesOf(day) }] });
 const stage = (name, start, end) => ({ stage: name, start, end });
 
 const STAGES = [
@@ -28,9 +29,23 @@ describe.each(HEALTH_SOURCES)("$name", (health) => {
 
   test("time in bed is the night where no sleep was recorded", async () => {
     const phone = await connectedPhone(health);
-    const inBedOnly = { ...recorded(17), stages: [{ stage: "inBed", ...timesOf(17) }] };
-    await phone.sync({ sleep: [recorded(16), inBedOnly] });
+    await phone.sync({ sleep: [recorded(16), inBedOnly(17)] });
     expect(await phone.sleep()).toEqual([timesOf(16), timesOf(17)]);
+  });
+
+  test("a watch that went flat in the night does not cut the time in bed short", async () => {
+    const phone = await connectedPhone(health);
+    await phone.sync({ sleep: [inBedOnly(17)] });
+    const watch = { id: "watch", start: march(16, "23:10"), end: march(17, "02:30") };
+    await phone.sync({ sleep: [inBedOnly(17), watch] });
+    expect(await phone.sleep()).toEqual([timesOf(17)]);
+  });
+
+  test("a night that grows past midnight under a new id is stored once", async () => {
+    const phone = await connectedPhone(health);
+    await phone.sync({ sleep: [{ ...timesOf(17), id: "so far", end: march(16, "23:40") }] });
+    await phone.sync({ sleep: [recorded(17)] });
+    expect(await phone.sleep()).toEqual([timesOf(17)]);
   });
 
   test("six ever-longer copies of a night make one", async () => {
@@ -47,6 +62,8 @@ describe.each(HEALTH_SOURCES)("$name", (health) => {
     const phone = await connectedPhone(health);
     const sleep = [{ ...recorded(16), stages: STAGES }, recorded(18)];
     await phone.sync({ sleep });
+    // The 30 days now start at midnight on 16 March.
+    phone.setClock({ now: "2027-04-15T12:00:00+01:00" });
     await phone.sync({ sleep });
     expect(await phone.sleep()).toEqual([timesOf(16), timesOf(18)]);
   });
@@ -57,6 +74,14 @@ describe.each(HEALTH_SOURCES)("$name", (health) => {
     phone.setClock({ now: march(19, "12:00") });
     await phone.sync({ sleep: [recorded(14), recorded(15)] });
     expect(await phone.sleep()).toEqual([timesOf(14), timesOf(15)]);
+  });
+
+  test("a late night arrives though a later nap is stored", async () => {
+    const phone = await connectedPhone(health);
+    const nap = { id: "nap", start: march(18, "10:00"), end: march(18, "10:30") };
+    await phone.sync({ sleep: [nap] });
+    await phone.sync({ sleep: [recorded(15), nap] });
+    expect(await phone.sleep()).toContainEqual(timesOf(15));
   });
 
   test("a night deleted at the source goes", async () => {

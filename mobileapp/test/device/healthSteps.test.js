@@ -1,25 +1,20 @@
-import { HOUR_MS, instantOf, offsetOf, timeAtOffset } from "../../src/rules/time";
+import { HOUR_MS, instantOf } from "../../src/rules/time";
 import { timeInZone } from "../../src/rules/timeZone";
+import { loadRhythms } from "../../src/services/rhythms";
 import { loadScores } from "../../src/services/scores";
 import { march } from "../support/march";
 import { HEALTH_SOURCES, connectedPhone } from "../support/nativeHealth/phones";
+import { walk, wholeDay } from "../support/nativeHealth/steps";
 
 const WEEK = [10, 11, 12, 13, 14, 15, 16];
 
-const walk = (start, value, writer = "watch") => ({
-  start,
-  end: timeAtOffset(instantOf(start) + HOUR_MS, offsetOf(start)),
-  value,
-  writer,
-});
-const wholeDay = (day) => ({
-  start: march(day, "00:00"),
-  end: march(day + 1, "00:00"),
-  value: 7200,
-});
-
 async function activityScore({ account }) {
   return (await loadScores(account, march(18, "12:00"))).current.activity.score;
+}
+
+async function lastTwoDays({ account }) {
+  const { days } = await loadRhythms(account, march(18, "12:00"));
+  return days.slice(-2).map((day) => day.steps);
 }
 
 describe.each(HEALTH_SOURCES)("$name", (health) => {
@@ -63,7 +58,36 @@ describe.each(HEALTH_SOURCES)("$name", (health) => {
   test("a day-long record keeps its total", async () => {
     const phone = await connectedPhone(health);
     await phone.sync({ steps: [wholeDay(17)] });
-    expect(await phone.steps()).toEqual([{ hourStart: march(17, "12:00"), count: 7200 }]);
+    expect(await phone.steps()).toEqual([{ hourStart: march(17, "12:00"), count: 7250 }]);
+  });
+
+  test("one record from morning to night is that day's total", async () => {
+    const phone = await connectedPhone(health);
+    await phone.sync({
+      steps: [{ start: march(17, "07:05"), end: march(17, "22:10"), value: 7250 }],
+    });
+    expect(await lastTwoDays(phone)).toMatchObject([null, { total: 7250, hasTiming: false }]);
+  });
+
+  test("a long record over midnight gives each day its share, and both keep their timing", async () => {
+    const phone = await connectedPhone(health);
+    const overnight = { start: march(16, "19:00"), end: march(17, "08:00"), value: 13 * 40 };
+    await phone.sync({
+      steps: [walk(march(16, "10:00"), 3000), overnight, walk(march(17, "10:00"), 3000)],
+    });
+    expect(await lastTwoDays(phone)).toMatchObject([
+      { total: 3000 + 9 * 40, hasTiming: true },
+      { total: 3000 + 4 * 40, hasTiming: true },
+    ]);
+  });
+
+  test("after months away, every month's steps arrive", async () => {
+    const phone = await connectedPhone(health, { now: "2026-11-01T12:00:00+00:00" });
+    await phone.sync({});
+    const hours = ["2026-11-05T09:00:00+00:00", "2027-01-05T09:00:00+00:00", march(5, "09:00")];
+    phone.setClock({ now: march(18, "12:00") });
+    await phone.sync({ steps: hours.map((hourStart) => walk(hourStart, 900)) });
+    expect(await phone.steps()).toEqual(hours.map((hourStart) => ({ hourStart, count: 900 })));
   });
 
   test("a week in Tokyo first synced in London keeps its Tokyo times", async () => {

@@ -29,3 +29,7 @@ test("it reaches back 30 days at most for a stored record", () => {
 test("after months away it reads all the time since the last sync", () => {
   expect(rangeOf(noonOn("01-05"), noonOn("01-05")).from).toBe(midnightOn("01-03"));
 });
+
+test("with the phone's date set back, it starts 48 hours before that date", () => {
+  expect(rangeOf(noonOn("04-10"), noonOn("04-10")).from).toBe(midnightOn("03-16"));
+});

@@ -61,10 +61,12 @@ test("the meals detail shows both SDs and the formula in the user's numbers", as
 });
 
 test("the activity detail gives each day's midpoint, or why it is not scored", async () => {
+  const [start, end] = [17, 18].map((day) => instantOf(march(day, "00:00")));
+  const longRecord = { start, end, count: 8000 };
   const steps = [
     { at: instantOf(march(15, "09:00")), count: 2000 },
     { at: instantOf(march(16, "09:00")), count: 300 },
-    { at: instantOf(march(17, "12:00")), count: 8000, isDayLong: true },
+    { at: instantOf(march(17, "12:00")), count: 8000, longRecord },
   ];
   await startApp({ seed: connectedTo({ steps }) });
   await tap(/^Activity:/);

@@ -11,7 +11,7 @@ import {
   readHeartRate,
   readHrv,
   readSleepPieces,
-  readStepHours,
+  readStepQuarters,
   readWeight,
 } from "./healthConnectRecords";
 
@@ -55,7 +55,7 @@ export default {
     heartRate: ifGranted("HeartRate", readHeartRate),
     hrv: ifGranted("HeartRateVariabilityRmssd", readHrv),
     sleep: ifGranted("SleepSession", readSleepPieces),
-    steps: ifGranted("Steps", readStepHours),
+    steps: ifGranted("Steps", readStepQuarters),
     weight: ifGranted("Weight", readWeight),
   },
 };

@@ -1,9 +1,12 @@
 import { aggregateGroupByDuration, readRecords } from "react-native-health-connect";
-import { DAY_MS, instantOf, offsetOf } from "../../rules/time";
-import { foldWholeDays } from "./foldWholeDays";
+import { DAY_MS, MINUTE_MS, instantOf, offsetOf } from "../../rules/time";
+import { withLongRecords } from "./withLongRecords";
 
 // Awake, out of bed and awake in bed. The library's own list of stages lacks the last.
 const AWAKE_STAGES = [1, 3, 7];
+
+// Health Connect refuses to aggregate over 5,000 buckets at once, which is 52 days of quarters.
+const LONGEST_AGGREGATE_MS = 50 * DAY_MS;
 
 const filterOf = ({ from, to }) => ({
   operator: "between",
@@ -21,27 +24,36 @@ const spanOf = ({ startTime, endTime }) => ({
 
 const minutesOf = (zoneOffset) => zoneOffset && zoneOffset.totalSeconds / 60;
 
-async function readAllPages(recordType, range) {
+async function forEachPage(recordType, range, takeRecords) {
   const timeRangeFilter = filterOf(range);
-  const records = [];
   let pageToken;
   do {
     const page = await readRecords(recordType, { timeRangeFilter, pageToken });
-    records.push(...page.records);
+    takeRecords(page.records);
     // The last page's token is null on some phones and "" on others.
     pageToken = page.pageToken;
   } while (pageToken);
-  return records;
 }
 
+async function readAllPages(recordType, range) {
+  const all = [];
+  await forEachPage(recordType, range, (records) => all.push(...records));
+  return all;
+}
+
+/** A watch can write a sample a second, too many to hold, so each minute keeps only its first. */
 export async function readHeartRate(range) {
-  const records = await readAllPages("HeartRate", fromDayBefore(range));
-  return records.flatMap(({ metadata, samples }) =>
-    samples.map(({ time, beatsPerMinute }) => {
+  const byMinute = new Map();
+  await forEachPage("HeartRate", fromDayBefore(range), (records) => {
+    for (const { time, beatsPerMinute } of records.flatMap((record) => record.samples)) {
       const at = instantOf(time);
-      return { externalId: `${metadata.id}/${at}`, at, value: beatsPerMinute };
-    }),
-  );
+      const minute = Math.floor(at / MINUTE_MS);
+      if (!byMinute.has(minute) || at < byMinute.get(minute).at) {
+        byMinute.set(minute, { externalId: `minute-${minute}`, at, value: beatsPerMinute });
+      }
+    }
+  });
+  return [...byMinute.values()];
 }
 
 export async function readHrv(range) {
@@ -77,11 +89,11 @@ export async function readSleepPieces(range) {
 }
 
 /** Aggregates count a step once. Raw records hold it twice, from the phone and from the watch. */
-async function readHourlyTotals(range) {
+async function readStepTotals(range) {
   const buckets = await aggregateGroupByDuration({
     recordType: "Steps",
     timeRangeFilter: filterOf(range),
-    timeRangeSlicer: { duration: "HOURS", length: 1 },
+    timeRangeSlicer: { duration: "MINUTES", length: 15 },
   });
   return buckets
     .filter(({ result }) => result.COUNT_TOTAL > 0)
@@ -92,7 +104,15 @@ async function readHourlyTotals(range) {
     }));
 }
 
-export async function readStepHours(range) {
+export async function readStepQuarters(range) {
+  const quarters = [];
+  for (let from = range.from; from < range.to; from += LONGEST_AGGREGATE_MS) {
+    const to = Math.min(from + LONGEST_AGGREGATE_MS, range.to);
+    quarters.push(...(await readStepTotals({ from, to })));
+  }
   const records = await readAllPages("Steps", fromDayBefore(range));
-  return foldWholeDays(await readHourlyTotals(range), records.map(spanOf));
+  return withLongRecords(
+    quarters,
+    records.map((record) => ({ ...spanOf(record), count: record.count })),
+  );
 }

@@ -7,7 +7,7 @@ import {
   requestAuthorization,
 } from "@kingstinct/react-native-healthkit";
 import { openURL } from "expo-linking";
-import { foldWholeDays } from "./foldWholeDays";
+import { withLongRecords } from "./withLongRecords";
 
 const IDENTIFIERS = {
   heartRate: "HKQuantityTypeIdentifierHeartRate",
@@ -66,25 +66,26 @@ async function readSleepPieces(range) {
 }
 
 /** Statistics count a step once. Raw samples hold it twice, from the phone and from the watch. */
-async function readHourlyTotals(range) {
-  const hours = await queryStatisticsCollectionForQuantity(
+async function readStepTotals(range) {
+  const quarters = await queryStatisticsCollectionForQuantity(
     IDENTIFIERS.steps,
     ["cumulativeSum"],
     new Date(range.from),
-    { hour: 1 },
+    { minute: 15 },
     { filter: filterOf(range), unit: "count" },
   );
-  return hours
-    .filter((hour) => hour.sumQuantity)
-    .map((hour) => ({
-      at: hour.startDate.getTime(),
-      count: Math.round(hour.sumQuantity.quantity),
+  return quarters
+    .filter((quarter) => quarter.sumQuantity)
+    .map(({ startDate, sumQuantity }) => ({
+      at: startDate.getTime(),
+      count: sumQuantity.quantity,
     }));
 }
 
-async function readStepHours(range) {
+async function readStepQuarters(range) {
   const samples = await readQuantities(IDENTIFIERS.steps, "count", range);
-  return foldWholeDays(await readHourlyTotals(range), samples.map(spanOf));
+  const records = samples.map((sample) => ({ ...spanOf(sample), count: sample.quantity }));
+  return withLongRecords(await readStepTotals(range), records);
 }
 
 /** iOS never says that reading was refused, so having asked counts as granted. */
@@ -111,7 +112,7 @@ export default {
     heartRate: (range) => readHeart(IDENTIFIERS.heartRate, "count/min", range),
     hrv: (range) => readHeart(IDENTIFIERS.hrv, "ms", range),
     sleep: readSleepPieces,
-    steps: readStepHours,
+    steps: readStepQuarters,
     weight: readWeight,
   },
 };

@@ -13,7 +13,8 @@ import healthKit from "./healthKit";
  * - `read[type]({ from, to })` gives a list, which is empty for a refused type:
  *   - heartRate, hrv: `{ externalId, at, value }`
  *   - sleep: `{ externalId, start, end, startOffset, endOffset, timeZone, isInBed }`
- *   - steps: `{ at, count, offset, isDayLong }`, one an hour
+ *   - steps: `{ at, count, offset, longRecord }` for each quarter of an hour that has steps.
+ *     `longRecord` is the `{ start, end, count }` of a record of over 12 hours that covers it.
  *   - weight: `{ externalId, at, kg, offset, timeZone }`
  */
 export default Platform.OS === "ios" ? healthKit : healthConnect;

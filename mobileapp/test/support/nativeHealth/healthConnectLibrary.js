@@ -1,8 +1,10 @@
 // Stands in for react-native-health-connect, with replies shaped as its Kotlin records make them.
-import { HOUR_MS, instantOf, offsetOf } from "../../../src/rules/time";
-import { hourlyStepTotals, nativeStore } from "./store";
+import { MINUTE_MS, instantOf, offsetOf } from "../../../src/rules/time";
+import { nativeStore, stepTotals } from "./store";
 
 const PAGE_SIZE = 1000;
+const MOST_BUCKETS = 5000;
+const DURATIONS_MS = { MINUTES: MINUTE_MS };
 const STAGES = { awake: 1, asleep: 2, light: 4, deep: 5, rem: 6, inBed: 7 };
 const TYPES = {
   HeartRate: "heartRate",
@@ -79,15 +81,16 @@ export const readRecords = jest.fn(async (recordType, { timeRangeFilter, pageTok
   };
 });
 
-export async function aggregateGroupByDuration({ recordType, timeRangeFilter }) {
+export async function aggregateGroupByDuration({ recordType, timeRangeFilter, timeRangeSlicer }) {
   requireGrant(recordType);
   const { startTime, endTime } = timeRangeFilter;
-  return hourlyStepTotals(instantOf(startTime), instantOf(endTime)).map(
-    ({ hour, total, record }) => ({
-      startTime: utc(hour),
-      endTime: utc(hour + HOUR_MS),
-      zoneOffset: record ? zoneId(record.start) : "Z",
-      result: { COUNT_TOTAL: Math.round(total), dataOrigins: [] },
-    }),
-  );
+  const length = timeRangeSlicer.length * DURATIONS_MS[timeRangeSlicer.duration];
+  const totals = stepTotals(instantOf(startTime), instantOf(endTime), length);
+  if (totals.length > MOST_BUCKETS) throw new Error("Too many buckets");
+  return totals.map(({ start, end, total, record }) => ({
+    startTime: utc(start),
+    endTime: utc(end),
+    zoneOffset: record ? zoneId(record.start) : "Z",
+    result: { COUNT_TOTAL: Math.floor(total), dataOrigins: [] },
+  }));
 }

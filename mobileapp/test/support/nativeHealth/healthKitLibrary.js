@@ -1,6 +1,6 @@
 // Stands in for @kingstinct/react-native-healthkit, with replies shaped as in its src/specs.
-import { HOUR_MS } from "../../../src/rules/time";
-import { hourlyStepTotals, nativeStore } from "./store";
+import { MINUTE_MS } from "../../../src/rules/time";
+import { nativeStore, stepTotals } from "./store";
 
 const TYPES = {
   HKQuantityTypeIdentifierHeartRate: { type: "heartRate", unit: "count/min" },
@@ -60,11 +60,11 @@ export async function queryStatisticsCollectionForQuantity(
   { filter, unit },
 ) {
   if (recordsOf(identifier, unit).length === 0) return [];
-  return hourlyStepTotals(anchor.getTime(), filter.date.endDate.getTime())
+  return stepTotals(anchor.getTime(), filter.date.endDate.getTime(), interval.minute * MINUTE_MS)
     .filter(({ record }) => record)
-    .map(({ hour, total }) => ({
-      startDate: new Date(hour),
-      endDate: new Date(hour + interval.hour * HOUR_MS),
+    .map(({ start, end, total }) => ({
+      startDate: new Date(start),
+      endDate: new Date(end),
       sumQuantity: statistics.includes("cumulativeSum") ? { quantity: total, unit } : undefined,
     }));
 }

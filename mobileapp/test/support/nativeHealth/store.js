@@ -1,7 +1,7 @@
 // What lies in a phone's health store, for the two stand-ins beside this file to serve.
 import { groupBy } from "../../../src/rules/groupBy";
 import { sum } from "../../../src/rules/statistics";
-import { HOUR_MS, instantOf } from "../../../src/rules/time";
+import { instantOf } from "../../../src/rules/time";
 
 /**
  * Lists by type of `{ id, start, end, value, timeZone }`, whose times have offsets. Sleep may have
@@ -14,18 +14,19 @@ export function fillNativeStore(contents) {
   Object.assign(nativeStore, empty, contents);
 }
 
-function stepsInHour({ start, end, value }, hour) {
-  const [from, to] = [instantOf(start), instantOf(end)];
-  return (value * (Math.min(to, hour + HOUR_MS) - Math.max(from, hour))) / (to - from);
+function stepsBetween(record, start, end) {
+  const [from, to] = [instantOf(record.start), instantOf(record.end)];
+  return (record.value * (Math.min(to, end) - Math.max(from, start))) / (to - from);
 }
 
-/** Both stores spread a record over its hours, and take each hour from one writer only. */
-export function hourlyStepTotals(from, to) {
-  return Array.from({ length: (to - from) / HOUR_MS }, (_, index) => {
-    const hour = from + index * HOUR_MS;
-    const records = nativeStore.steps.filter((record) => stepsInHour(record, hour) > 0);
+/** Both stores spread a record over its slices of `length` ms, and take each from one writer. */
+export function stepTotals(from, to, length) {
+  return Array.from({ length: (to - from) / length }, (_, index) => {
+    const start = from + index * length;
+    const end = start + length;
+    const records = nativeStore.steps.filter((record) => stepsBetween(record, start, end) > 0);
     const [preferred = []] = groupBy(records, (record) => record.writer).values();
-    const total = sum(preferred.map((record) => stepsInHour(record, hour)));
-    return { hour, total, record: preferred[0] };
+    const total = sum(preferred.map((record) => stepsBetween(record, start, end)));
+    return { start, end, total, record: preferred[0] };
   });
 }
