@@ -1,9 +1,9 @@
 // `npm run dev`: the API in this process, and Expo beside it for a phone or a browser.
 import { spawn } from "node:child_process";
 import { createRequire } from "node:module";
+import { readPort } from "../backend/src/config/settings.js";
 import { drawSamplePhotos } from "./photos/samplePhotos.mjs";
 
-process.env.PORT ??= "4000";
 const expoPort = process.env.EXPO_PORT ?? "8081";
 
 await import("./server/index.mjs");
@@ -21,7 +21,7 @@ Daykeel
 const expoCommand = createRequire(import.meta.url).resolve("expo/bin/cli");
 const expo = spawn(process.execPath, [expoCommand, "start", "--dev-client", "--port", expoPort], {
   cwd: import.meta.dirname,
-  env: { ...process.env, EXPO_PUBLIC_API_PORT: process.env.PORT },
+  env: { ...process.env, EXPO_PUBLIC_API_PORT: readPort(process.env) },
   stdio: "inherit",
 });
 

@@ -7,7 +7,6 @@ import { listen } from "../../backend/src/listen.js";
 import { createChatModel } from "../../backend/src/modules/coach/coach.model.js";
 import { createFakeModel } from "../../backend/test/fakeModel.js";
 import { consoleMailer } from "./consoleMailer.mjs";
-import { deletedIdsFile } from "./deletedIdsFile.mjs";
 import { createMemoryStore } from "./memoryStore.mjs";
 
 // Only failures are printed, so that sign-in codes stand out.
@@ -20,7 +19,7 @@ async function openStore() {
   const databaseUrl = process.env.DATABASE_URL;
   if (!databaseUrl) {
     console.log("API store: in memory. Set DATABASE_URL to use PostgreSQL.");
-    return createMemoryStore({ deletedIds: deletedIdsFile });
+    return createMemoryStore();
   }
   console.log("API store: PostgreSQL at DATABASE_URL.");
   await migrate(databaseUrl);

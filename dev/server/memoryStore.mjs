@@ -12,7 +12,7 @@ function uuidFrom(text) {
   ].join("-");
 }
 
-// The phone names its database by account id, so an email must keep its id over restarts.
+// As in PostgreSQL, an email keeps its id over restarts, and gets a new one after a deletion.
 function accountIdOf(email, deletedIds) {
   let id = uuidFrom(email);
   while (deletedIds.has(id)) id = uuidFrom(id);
@@ -118,15 +118,15 @@ function createCoachStore({ usage }) {
   };
 }
 
-/** Stands in for the PostgreSQL store. Only a `deletedIds` handed in can outlive the process. */
-export function createMemoryStore({ deletedIds = new Set() } = {}) {
+/** Stands in for the PostgreSQL store. */
+export function createMemoryStore() {
   const tables = {
     accounts: new Map(),
     addresses: new Map(),
     codes: new Map(),
     sessions: new Map(),
     usage: new Map(),
-    deletedIds,
+    deletedIds: new Set(),
   };
   return {
     auth: createAuthStore(tables),
