@@ -19,6 +19,11 @@ const importDirections = [
     message: "Screens reach data through the store, and the device through its context.",
   },
   {
+    target: ["navigation", "screens", "components", "hooks"].map(inApp),
+    from: inApp("services"),
+    message: "Screens reach services through the store or a context.",
+  },
+  {
     target: ["components", "hooks"].map(inApp),
     from: ["screens", "navigation"].map(inApp),
     message: "Shared parts do not depend on a screen.",

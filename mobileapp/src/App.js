@@ -9,7 +9,7 @@ import { darkTheme, lightTheme } from "./constants/theme";
 import { DeviceContext } from "./context/DeviceContext";
 import { PresentProvider } from "./context/PresentContext";
 import { SessionProvider } from "./context/SessionContext";
-import { ThemeContext } from "./hooks/useTheme";
+import { ThemeContext } from "./context/ThemeContext";
 import Root from "./navigation/Root";
 
 export default function App({ device }) {

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState } from "react";
+import { createContext, useCallback, useContext, useEffect, useState } from "react";
 import { shallowEqual } from "react-redux";
 import { dateOf, offsetOf, withOffset } from "../rules/time";
 import { presentTime } from "../services/present";
@@ -11,6 +11,12 @@ const PresentContext = createContext(null);
  * is the present time less its minutes: waking days start on the hour, so queries are keyed by it.
  */
 export const usePresent = () => useContext(PresentContext);
+
+/** Gives a function that reads the present time to the second. */
+export function useReadNow() {
+  const device = useDevice();
+  return useCallback(() => presentTime(device), [device]);
+}
 
 function readPresent(device) {
   const now = presentTime(device);

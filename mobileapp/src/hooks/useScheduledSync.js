@@ -3,7 +3,7 @@ import { useDispatch } from "react-redux";
 import { useDevice } from "../context/DeviceContext";
 import { startSyncIfDue } from "../store/sync";
 
-/** Syncs on launch, and whenever the app is in the foreground six hours after the last try. */
+/** Syncs on launch, and whenever a sync is due while the app is in the foreground. */
 export default function useScheduledSync() {
   const dispatch = useDispatch();
   const { clock } = useDevice();

@@ -1,6 +1,5 @@
-import { createContext, useContext } from "react";
-
-export const ThemeContext = createContext(null);
+import { useContext } from "react";
+import { ThemeContext } from "../context/ThemeContext";
 
 export default function useTheme() {
   return useContext(ThemeContext);

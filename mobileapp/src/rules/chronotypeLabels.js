@@ -27,7 +27,7 @@ const isWithin = (clock, from, length) => wrapClock(clock - from) <= length;
 /** Orders clock times from the earliest Morning type to the latest Evening type. */
 const lateness = (clock) => wrapClock(Math.round(clock) - CHRONOTYPE_BANDS[0].from);
 
-export function labelOf(midSleep) {
+export function chronotypeOf(midSleep) {
   const minute = Math.round(midSleep);
   return CHRONOTYPE_BANDS.find(({ from, to }) => isWithin(minute, from, wrapClock(to - from)))
     .label;
@@ -38,10 +38,10 @@ export function labelsNear(midSleep, margin) {
   const first = Math.round(midSleep - margin);
   const length = Math.round(midSleep + margin) - first;
   return CHRONOTYPE_BANDS.filter(
-    ({ label, from }) => label === labelOf(first) || isWithin(from, first, length),
+    ({ label, from }) => label === chronotypeOf(first) || isWithin(from, first, length),
   )
     .map((band) => band.label)
-    .filter((label) => label !== labelOf(midSleep));
+    .filter((label) => label !== chronotypeOf(midSleep));
 }
 
 /** In how many whole tenths of US adults mid-sleep comes before this one, and in how many after. */

@@ -4,18 +4,6 @@ import { wrapClock } from "./clockMath";
 import { daysBetween } from "./dates";
 import { clockToText } from "./time";
 
-export const WEEKDAY_NAMES = [
-  "Sunday",
-  "Monday",
-  "Tuesday",
-  "Wednesday",
-  "Thursday",
-  "Friday",
-  "Saturday",
-];
-
-export const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
-
 const DATE_PATTERNS = {
   weekday: "EEE", // Sun
   weekdayDay: "EEE d", // Sun 14

@@ -1,5 +1,5 @@
 import { datesEnding, daysBetween, weekdayOf } from "./dates";
-import { WEEK_FROM_MONDAY } from "./format";
+import { WEEK_FROM_MONDAY } from "./weekdays";
 
 export const GRID_WEEKS = 12;
 export const DAYS_TO_CATCH_UP = 6;

@@ -45,7 +45,7 @@ export const isTimeSettled = (row) => Boolean(row.takenAt) && !row.doubt;
 export const offersGuess = (row) => !row.takenAt && Boolean(row.guess);
 
 /** The label that the user chose, else the one that the row's time suggests. */
-export const labelOf = (row, dayStart) =>
+export const mealLabelOf = (row, dayStart) =>
   row.label ?? (row.takenAt && suggestLabel(row.takenAt, dayStart));
 
 /** The rows by status. An open row is also `ready`, or else `waiting` for the user. */

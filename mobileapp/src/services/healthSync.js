@@ -1,5 +1,4 @@
 import { HOUR_MS, MINUTE_MS } from "../rules/time";
-import ClosedError from "../storage/ClosedError";
 import { readSyncState, updateSyncState } from "../storage/syncState";
 import { importHealth } from "./healthImport";
 import { presentTime } from "./present";
@@ -23,10 +22,6 @@ function progressOf(account) {
   return progressByAccount.get(account);
 }
 
-function reportUnlessClosed({ device }, error) {
-  if (!(error instanceof ClosedError)) device.reportError(error);
-}
-
 async function syncIfAllowed(account) {
   const { device, settings } = account;
   const { permission: lastAnswer, lastSyncAt } = await readSyncState(settings);
@@ -40,9 +35,7 @@ async function syncIfAllowed(account) {
   const now = presentTime(device);
   const hasRecords = await importHealth(account, { now, lastSyncAt });
   // The records are stored by now. Without this time, the next sync only reads further back.
-  await updateSyncState(settings, { lastSyncAt: now }).catch((error) =>
-    reportUnlessClosed(account, error),
-  );
+  await updateSyncState(settings, { lastSyncAt: now }).catch(account.reportFault);
   return hasRecords ? "synced" : "empty";
 }
 
@@ -57,7 +50,7 @@ async function runSync(account, progress) {
   try {
     progress.outcome = await syncIfAllowed(account);
   } catch (error) {
-    reportUnlessClosed(account, error);
+    account.reportFault(error);
     progress.outcome = "failed";
   }
   progress.failures = progress.outcome === "failed" ? progress.failures + 1 : 0;

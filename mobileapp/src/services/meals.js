@@ -8,7 +8,7 @@ import {
   readMeal,
   readMealTimeBack,
   readMealsBetween,
-  writeTypedMeal,
+  writeMeal,
 } from "../storage/meals";
 import { presentTime } from "./present";
 import { loadDayStart } from "./wakingDay";
@@ -54,8 +54,8 @@ export async function loadMealDraft(account, id) {
   return { meal, dayStart: await loadDayStart(account, dateOf(now)) };
 }
 
-export const saveTypedMeal = ({ database, device }, { id, takenAt, label, note }) =>
-  writeTypedMeal(database, {
+export const saveMeal = ({ database, device }, { id, takenAt, label, note }) =>
+  writeMeal(database, {
     id,
     takenAt,
     label: label.trim() || null,
@@ -64,7 +64,7 @@ export const saveTypedMeal = ({ database, device }, { id, takenAt, label, note }
   });
 
 /** The row goes first: a file that is left behind is swept at the next launch. */
-export async function eraseMeal(account, id) {
+export async function deleteMeal(account, id) {
   const meal = await readMeal(account.database, id);
   await deleteMealRow(account.database, id);
   if (meal?.photoName) await account.device.photos.remove(account.id, meal.photoName);

@@ -2,7 +2,7 @@ import { formatSteps } from "../rules/amounts";
 import { formatDate } from "../rules/format";
 import { hoursOverlap } from "../rules/stepDays";
 import { dateOf, instantOf } from "../rules/time";
-import { editedTime, wallTimeInZone } from "../rules/timeZone";
+import { editedTime } from "../rules/timeZone";
 import { scoreWindow, wakingDateOf } from "../rules/wakingDay";
 import { readStepsAround, writeManualSteps } from "../storage/stepBuckets";
 import Refusal from "./Refusal";
@@ -17,10 +17,7 @@ function hourStartOf(wallTime, { original, stored, timeZone }) {
   const known = [original, ...stored].find(
     (bucket) => bucket && dateAndHourOf(bucket.hourStart) === dateAndHourOf(wallTime),
   );
-  if (known) return known.hourStart;
-  return original
-    ? editedTime(original.hourStart, wallTime, timeZone)
-    : wallTimeInZone(wallTime, timeZone);
+  return known?.hourStart ?? editedTime(original?.hourStart, wallTime, timeZone);
 }
 
 /** Steps are listed from the score's first day on: an earlier hour could never be changed again. */

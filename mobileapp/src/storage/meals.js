@@ -29,7 +29,7 @@ export async function readMealTimeBack(database, before, count) {
 }
 
 /** Adds a meal or edits one. A changed time is no longer the photo's. */
-export const writeTypedMeal = (database, { id, takenAt, label, note, createdAt }) =>
+export const writeMeal = (database, { id, takenAt, label, note, createdAt }) =>
   database.run(
     `INSERT INTO meals (id, takenAt, label, note, timeSource, createdAt)
      VALUES (?, ?, ?, ?, 'manual', ?)

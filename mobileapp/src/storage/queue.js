@@ -1,5 +1,3 @@
-import ClosedError from "./ClosedError";
-
 /** Runs jobs one after another. `close` lets the waiting ones finish and refuses any more. */
 export function createQueue() {
   let lastJob = Promise.resolve();
@@ -7,7 +5,7 @@ export function createQueue() {
 
   return {
     inTurn(job) {
-      if (isClosed) return Promise.reject(new ClosedError());
+      if (isClosed) return Promise.reject(new Error("The account is closed."));
       const result = lastJob.then(job);
       // The job's own caller hears of a failure; the next job only waits for it.
       lastJob = result.catch(() => {});

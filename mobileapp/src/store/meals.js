@@ -1,10 +1,4 @@
-import {
-  END_OF_TIME,
-  eraseMeal,
-  loadMealDraft,
-  loadMealPage,
-  saveTypedMeal,
-} from "../services/meals";
+import { END_OF_TIME, deleteMeal, loadMealDraft, loadMealPage, saveMeal } from "../services/meals";
 import { api } from "./api";
 
 export const MEAL_WRITE_TAGS = ["Meals", "Scores"];
@@ -12,8 +6,8 @@ export const MEAL_WRITE_TAGS = ["Meals", "Scores"];
 export const {
   useMealPagesInfiniteQuery,
   useMealDraftQuery,
-  useSaveTypedMealMutation,
-  useEraseMealMutation,
+  useSaveMealMutation,
+  useDeleteMealMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     mealPages: build.infiniteQuery({
@@ -32,12 +26,12 @@ export const {
     mealDraft: build.query({
       query: (id) => (account) => loadMealDraft(account, id),
     }),
-    saveTypedMeal: build.mutation({
-      query: (meal) => (account) => saveTypedMeal(account, meal),
+    saveMeal: build.mutation({
+      query: (meal) => (account) => saveMeal(account, meal),
       invalidatesTags: MEAL_WRITE_TAGS,
     }),
-    eraseMeal: build.mutation({
-      query: (id) => (account) => eraseMeal(account, id),
+    deleteMeal: build.mutation({
+      query: (id) => (account) => deleteMeal(account, id),
       invalidatesTags: MEAL_WRITE_TAGS,
     }),
   }),

@@ -1,11 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { finishOnboarding, signIn } from "../support/actions";
-import { EMAIL, setUpPhone } from "../support/startApp";
+import { finishOnboarding } from "../support/actions";
+import { startOnOnboarding } from "../support/startApp";
 
 test("Empty home", async () => {
-  const phone = await setUpPhone();
-  await phone.launch();
-  await signIn(phone, EMAIL);
+  await startOnOnboarding();
   await finishOnboarding();
 
   expect(await screen.findByRole("img", { name: /^Alignment score/ })).toHaveTextContent("—");

@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from "@testing-library/react-native";
 import { addDays, datesEnding } from "../../src/rules/dates";
 import { openTab, tap } from "../support/actions";
-import { storeMeals } from "../support/meals";
+import { storeMeals, timesOn } from "../support/meals";
 import { dinnerPhoto } from "../support/photoFiles";
 import { importFiles } from "../support/photoImport";
 import { startApp } from "../support/startApp";
@@ -9,10 +9,7 @@ import { TODAY } from "../support/testDevice";
 
 async function seedSteadyWeekAndOneDinner(account) {
   const week = datesEnding(addDays(TODAY, -1), 7);
-  await storeMeals(
-    account,
-    week.map((date) => `${date}T13:00:00+00:00`),
-  );
+  await storeMeals(account, timesOn(week, ["13:00"]));
   await importFiles(account, [await dinnerPhoto()]);
 }
 

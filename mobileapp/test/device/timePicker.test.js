@@ -3,7 +3,7 @@ import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import timePicker from "../../src/device/timePicker";
 import { tap } from "../support/actions";
-import { openClock } from "../support/openClock";
+import { startOnClock } from "../support/startOnClock";
 
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
@@ -29,7 +29,7 @@ const picker = Platform.select({
 });
 
 async function openPicker(field) {
-  const { device } = await openClock([], {
+  const { device } = await startOnClock([], {
     now: "2027-03-18T12:00:00+13:00",
     timeZone: "Pacific/Auckland",
   });

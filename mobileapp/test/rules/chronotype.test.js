@@ -1,4 +1,4 @@
-import { amongUsAdults, labelOf, labelsNear } from "../../src/rules/chronotypeLabels";
+import { amongUsAdults, chronotypeOf, labelsNear } from "../../src/rules/chronotypeLabels";
 import { datesEnding } from "../../src/rules/dates";
 import { formatClock } from "../../src/rules/format";
 import { textToClock } from "../../src/rules/time";
@@ -19,11 +19,11 @@ describe("labels", () => {
     ["16:14", "Evening"],
     ["16:15", "Morning"],
   ])("%s is %s", (time, label) => {
-    expect(labelOf(textToClock(time))).toBe(label);
+    expect(chronotypeOf(textToClock(time))).toBe(label);
   });
 
   test("go by the minute that is shown", () => {
-    expect(labelOf(textToClock("03:29") + 0.5)).toBe("Intermediate");
+    expect(chronotypeOf(textToClock("03:29") + 0.5)).toBe("Intermediate");
   });
 
   test("a corrected mid-sleep of 23:52 is Morning", () => {

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { choose, flip, openTab, pick, signIn, tap } from "../support/actions";
+import { choose, flip, openTab, pick, tap } from "../support/actions";
 import { night, nightsEnding } from "../support/nights";
-import { openClock } from "../support/openClock";
-import { EMAIL, setUpPhone } from "../support/startApp";
+import { startOnClock } from "../support/startOnClock";
+import { startOnOnboarding } from "../support/startApp";
 import { TODAY } from "../support/testDevice";
 
 const SUNDAY_TO_THURSDAY = nightsEnding(TODAY, 5, {
@@ -11,7 +11,7 @@ const SUNDAY_TO_THURSDAY = nightsEnding(TODAY, 5, {
 });
 
 async function openForm(sleep = []) {
-  const phone = await openClock(sleep);
+  const phone = await startOnClock(sleep);
   await tap("Add sleep");
   return phone;
 }
@@ -84,9 +84,7 @@ test("closing a changed form asks first", async () => {
 });
 
 test("a freelancer with no weekly days off reaches a chronotype", async () => {
-  const phone = await setUpPhone();
-  await phone.launch();
-  await signIn(phone, EMAIL);
+  const phone = await startOnOnboarding();
   await tap("I understand");
   await flip("My days off vary");
   await tap("Next");

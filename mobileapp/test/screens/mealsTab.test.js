@@ -2,7 +2,7 @@ import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { datesEnding } from "../../src/rules/dates";
 import { setClock, openTab, tap } from "../support/actions";
 import { startOnMeals } from "../support/mealActions";
-import { storeMeals } from "../support/meals";
+import { storeMeals, timesOn } from "../support/meals";
 import { lunchPhoto, makePhoto } from "../support/photoFiles";
 import { importFiles } from "../support/photoImport";
 import { TODAY } from "../support/testDevice";
@@ -39,7 +39,7 @@ test("breakfast on 1 January in Tokyo stays on 1 January in Paris", async () => 
 });
 
 test("older days load when the end of the list comes near", async () => {
-  await startWithMeals(datesEnding(TODAY, 100).map((date) => `${date}T08:00:00+00:00`));
+  await startWithMeals(timesOn(datesEnding(TODAY, 100), ["08:00"]));
   const list = () => screen.getByLabelText("Meals by day");
   await waitFor(() => expect(list().props.data).toHaveLength(60));
   await fireEventAsync(list(), "endReached");

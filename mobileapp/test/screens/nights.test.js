@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { choose, flip, pick, setClock, tap } from "../support/actions";
 import { night, nightsEnding } from "../support/nights";
-import { openClock } from "../support/openClock";
+import { startOnClock } from "../support/startOnClock";
 import { TODAY } from "../support/testDevice";
 
 const USUAL = ["23:00", "07:00"];
@@ -9,7 +9,7 @@ const WEEK = nightsEnding(TODAY, 7, { weekday: USUAL });
 const RECORDED = { ...night(TODAY, ...USUAL), source: "health" };
 
 async function openNight(sleep, row = /^Thu 18 Mar/) {
-  const phone = await openClock(sleep);
+  const phone = await startOnClock(sleep);
   await tap("See all");
   await tap(row);
   return phone;
@@ -78,7 +78,7 @@ test("the form shows the offset of a night from another zone", async () => {
 });
 
 test("after a move of five time zones, a past night stays put and is pointed out", async () => {
-  const phone = await openClock([night(TODAY, ...USUAL)]);
+  const phone = await startOnClock([night(TODAY, ...USUAL)]);
   await tap("See all");
   await setClock(phone, { timeZone: "America/Bogota" });
   expect(await screen.findByText("Workday · 8 h · Another time zone (UTC)")).toBeOnTheScreen();
@@ -86,7 +86,7 @@ test("after a move of five time zones, a past night stays put and is pointed out
 });
 
 test("a night from before the 28 days can be reached", async () => {
-  await openClock([night("2026-12-01", ...USUAL)]);
+  await startOnClock([night("2026-12-01", ...USUAL)]);
   await tap("See all");
   await tap("Show earlier nights");
   expect(await screen.findByText("Tue 1 Dec")).toBeOnTheScreen();

@@ -1,16 +1,9 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { findTab, finishOnboarding, setClock, signIn, tap, tick } from "../support/actions";
-import { EMAIL, setUpPhone, startApp } from "../support/startApp";
-
-async function launchAtOnboarding(clockSettings) {
-  const phone = await setUpPhone(clockSettings);
-  await phone.launch();
-  await signIn(phone, EMAIL);
-  return phone;
-}
+import { findTab, finishOnboarding, setClock, tap, tick } from "../support/actions";
+import { startApp, startOnOnboarding } from "../support/startApp";
 
 test("the notice comes first, and accepting it is recorded", async () => {
-  const phone = await launchAtOnboarding();
+  const phone = await startOnOnboarding();
   await screen.findByText("Not a medical device");
   await tap("I understand");
   await screen.findByText("Step 2 of 3");
@@ -20,7 +13,7 @@ test("the notice comes first, and accepting it is recorded", async () => {
 });
 
 test("days off start as Saturday and Sunday, and can be changed", async () => {
-  const phone = await launchAtOnboarding();
+  const phone = await startOnOnboarding();
   await tap("I understand");
   await tick("Saturday");
   await tick("Monday");
@@ -30,7 +23,7 @@ test("days off start as Saturday and Sunday, and can be changed", async () => {
 });
 
 test("the time zone is the phone's", async () => {
-  await launchAtOnboarding({ timeZone: "America/New_York" });
+  await startOnOnboarding({ timeZone: "America/New_York" });
   await tap("I understand");
   expect(await screen.findByText("America/New York")).toBeOnTheScreen();
 });
@@ -44,7 +37,7 @@ test("the user's time zone follows the phone afterwards", async () => {
 });
 
 test("onboarding is shown once", async () => {
-  const phone = await launchAtOnboarding();
+  const phone = await startOnOnboarding();
   await finishOnboarding();
   await phone.launch();
   expect(await findTab("Home")).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { instantOf } from "../../src/rules/time";
 import { setClock, tap } from "../support/actions";
 import { connectedTo, heartSample, sleepPiece } from "../support/health";
 import { march } from "../support/march";
-import { storeMeals } from "../support/meals";
+import { storeMeals, timesOn } from "../support/meals";
 import { night, nightsEnding, storeSleep } from "../support/nights";
 import { startApp } from "../support/startApp";
 import { TODAY } from "../support/testDevice";
@@ -13,7 +13,7 @@ const YESTERDAY = "2027-03-17";
 const steadyNights = (count) => nightsEnding(YESTERDAY, count, { weekday: ["23:00", "07:00"] });
 
 async function steadyWeeksThenALateMeal(account) {
-  const lunches = datesEnding(YESTERDAY, 21).map((date) => `${date}T12:00:00+00:00`);
+  const lunches = timesOn(datesEnding(YESTERDAY, 21), ["12:00"]);
   await storeSleep(account, steadyNights(21));
   await storeMeals(account, [...lunches, march(17, "18:00")]);
 }

@@ -90,14 +90,19 @@ test("the data is there again at the next sign-in", async () => {
   expect(await screen.findByRole("checkbox", { name: "Stretch" })).toBeChecked();
 });
 
-test("reminders stop at sign-out and return at sign-in", async () => {
+test("reminders stop at sign-out", async () => {
   const phone = await startOnSettings();
   const { reminders } = phone.device;
   await waitFor(() => expect(reminders.scheduled).toHaveLength(1));
   await signOut();
   expect(reminders.scheduled).toEqual([]);
+});
+
+test("reminders return at sign-in", async () => {
+  const phone = await startOnSettings();
+  await signOut();
   await signIn(phone, EMAIL);
-  await waitFor(() => expect(reminders.scheduled).toHaveLength(1));
+  await waitFor(() => expect(phone.device.reminders.scheduled).toHaveLength(1));
 });
 
 test("a second account on the phone sees nothing of the first", async () => {

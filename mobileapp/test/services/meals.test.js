@@ -1,5 +1,5 @@
 import { datesEnding } from "../../src/rules/dates";
-import { END_OF_TIME, loadMealPage, saveTypedMeal } from "../../src/services/meals";
+import { END_OF_TIME, loadMealPage, saveMeal } from "../../src/services/meals";
 import { storeMeals } from "../support/meals";
 import { nightsEnding, storeSleep } from "../support/nights";
 import { lunchPhoto } from "../support/photoFiles";
@@ -46,7 +46,7 @@ async function editImportedMeal(changes) {
   const account = await openTestAccount();
   await importFiles(account, [await lunchPhoto()]);
   const readMeal = () => account.database.first("SELECT * FROM meals");
-  await saveTypedMeal(account, { ...(await readMeal()), label: "", note: "", ...changes });
+  await saveMeal(account, { ...(await readMeal()), label: "", note: "", ...changes });
   return readMeal();
 }
 

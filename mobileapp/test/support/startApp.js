@@ -2,7 +2,7 @@ import { cleanupAsync, renderAsync } from "@testing-library/react-native";
 import App from "../../src/App";
 import { createSessionKeeper } from "../../src/services/session";
 import { updateUser } from "../../src/storage/users";
-import { findTab } from "./actions";
+import { findTab, signIn } from "./actions";
 import { afterwards } from "./cleanUp";
 import { createTestDevice } from "./testDevice";
 import { startTestServer } from "./testServer";
@@ -44,5 +44,13 @@ export async function startApp({ seed, ...clockSettings } = {}) {
   await signInBeforehand(phone, seed);
   await phone.launch();
   await findTab("Home");
+  return phone;
+}
+
+/** Opens the app on a new phone and signs in through its screens. */
+export async function startOnOnboarding(clockSettings) {
+  const phone = await setUpPhone(clockSettings);
+  await phone.launch();
+  await signIn(phone, EMAIL);
   return phone;
 }

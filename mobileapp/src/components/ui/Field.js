@@ -4,10 +4,10 @@ import ProblemText from "./ProblemText";
 import Text from "./Text";
 
 /** The label above a form's control, and its problem or hint below. */
-export default function Field({ label, hint, problem, style, children }) {
+export default function Field({ label, hint, problem, children }) {
   const styles = useStyles(stylesFor);
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <Text variant="strong">{label}</Text>
       {children}
       <ProblemText>{problem}</ProblemText>

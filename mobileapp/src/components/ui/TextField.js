@@ -4,12 +4,12 @@ import useStyles from "../../hooks/useStyles";
 import useTheme from "../../hooks/useTheme";
 import Field, { fieldBox } from "./Field";
 
-export default function TextField({ label, hint, problem, style, ...props }) {
+export default function TextField({ label, problem, style, ...props }) {
   const styles = useStyles(stylesFor);
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} problem={problem}>
+    <Field label={label} problem={problem}>
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={2}

@@ -2,7 +2,7 @@ import Check from "lucide-react-native/icons/check";
 import { View } from "react-native";
 import { useDevice } from "../../context/DeviceContext";
 import useStyles from "../../hooks/useStyles";
-import { WEEKDAY_NAMES, WEEK_FROM_MONDAY } from "../../rules/format";
+import { WEEKDAY_NAMES, WEEK_FROM_MONDAY, shortWeekday } from "../../rules/weekdays";
 import Glyph from "./Glyph";
 import TouchTarget from "./TouchTarget";
 import Text from "./Text";
@@ -33,7 +33,7 @@ export default function WeekdayPicker({ value, onChange }) {
           >
             {isChosen && <Glyph shape={Check} color="onBrand" size={14} strokeWidth={3} />}
             <Text variant="strong" color={isChosen ? "onBrand" : "soft"}>
-              {WEEKDAY_NAMES[weekday].slice(0, 3)}
+              {shortWeekday(weekday)}
             </Text>
           </TouchTarget>
         );

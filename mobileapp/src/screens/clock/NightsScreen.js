@@ -6,6 +6,7 @@ import RowGroup from "../../components/ui/RowGroup";
 import { usePresent } from "../../context/PresentContext";
 import useTimeFormat from "../../hooks/useTimeFormat";
 import { countOf, formatDateFrom, formatLength } from "../../rules/format";
+import { joinNotes } from "../../rules/notes";
 import { useNightsInfiniteQuery } from "../../store/clock";
 import { otherZoneText } from "./otherZoneText";
 
@@ -24,7 +25,7 @@ function NightRow({ day: { date, isDayOff, leftOut, night, naps }, onPress }) {
       title={formatDateFrom(today, date)}
       color={isDayOff ? "dayOff" : "ink"}
       value={night ? timeSpanText(night) : "No night"}
-      detail={facts.filter(Boolean).join(" · ")}
+      detail={joinNotes(...facts)}
       onPress={onPress}
     />
   );

@@ -4,8 +4,9 @@ import Card from "../../components/ui/Card";
 import Text from "../../components/ui/Text";
 import useCheckOff from "../../hooks/useCheckOff";
 import useStyles from "../../hooks/useStyles";
-import { WEEKDAY_NAMES, WEEK_FROM_MONDAY, countOf } from "../../rules/format";
+import { countOf } from "../../rules/format";
 import { DAYS_TO_CATCH_UP, GRID_WEEKS } from "../../rules/habits";
+import { WEEK_FROM_MONDAY, shortWeekday } from "../../rules/weekdays";
 import GridDay from "./GridDay";
 
 // With no margin, a month's weeks outside the grid draw nothing and take no room.
@@ -46,7 +47,7 @@ export default function HabitGrid({ habit }) {
         <View aria-hidden style={styles.weekdays}>
           {WEEK_FROM_MONDAY.map((weekday) => (
             <Text key={weekday} variant="axis" color="quiet" centred style={styles.weekday}>
-              {WEEKDAY_NAMES[weekday].slice(0, 3)}
+              {shortWeekday(weekday)}
             </Text>
           ))}
         </View>

@@ -2,7 +2,6 @@ import Settings from "lucide-react-native/icons/settings";
 import { useState } from "react";
 import { RefreshControl } from "react-native";
 import { useDispatch } from "react-redux";
-import TodaysHabits from "../../components/TodaysHabits";
 import IconButton from "../../components/ui/IconButton";
 import Loaded from "../../components/ui/Loaded";
 import Page from "../../components/ui/Page";
@@ -15,6 +14,7 @@ import DaysNeededCard from "./DaysNeededCard";
 import RhythmTiles from "./RhythmTiles";
 import ScoreLineCard from "./ScoreLineCard";
 import SyncBanner from "./SyncBanner";
+import TodaysHabits from "./TodaysHabits";
 import TotalCard from "./TotalCard";
 import useLastSyncedText from "./useLastSyncedText";
 

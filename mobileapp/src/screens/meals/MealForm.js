@@ -4,14 +4,13 @@ import Button from "../../components/ui/Button";
 import Page from "../../components/ui/Page";
 import TextField from "../../components/ui/TextField";
 import { toastDone } from "../../components/ui/Toasts";
-import { useDevice } from "../../context/DeviceContext";
+import { useReadNow } from "../../context/PresentContext";
 import useConfirm from "../../hooks/useConfirm";
 import useDeletion from "../../hooks/useDeletion";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
 import { suggestLabel } from "../../rules/mealLabels";
 import { doubtAbout } from "../../rules/mealTimeDoubt";
-import { presentTime } from "../../services/present";
-import { useEraseMealMutation, useSaveTypedMealMutation } from "../../store/meals";
+import { useDeleteMealMutation, useSaveMealMutation } from "../../store/meals";
 import LabelField from "./LabelField";
 import LargePhoto from "./LargePhoto";
 import MealTimeFields from "./MealTimeFields";
@@ -20,12 +19,12 @@ import useMomentText from "./useMomentText";
 const LONGEST_NOTE = 500;
 
 export default function MealForm({ title, meal, dayStart, isSaved }) {
-  const device = useDevice();
+  const readNow = useReadNow();
   const confirm = useConfirm();
   const askToDelete = useDeletion();
   const momentText = useMomentText();
-  const [saveTypedMeal, saving] = useSaveTypedMealMutation();
-  const [eraseMeal, erasing] = useEraseMealMutation();
+  const [saveMeal, saving] = useSaveMealMutation();
+  const [deleteMeal, deleting] = useDeleteMealMutation();
 
   const [takenAt, setTakenAt] = useState(meal.takenAt);
   const [typedLabel, setTypedLabel] = useState(null);
@@ -38,7 +37,7 @@ export default function MealForm({ title, meal, dayStart, isSaved }) {
   const leave = useLeaveGuard(isMoved || label !== givenLabel || note !== (meal.note ?? ""));
 
   async function isTimeMeant() {
-    const doubt = isMoved && doubtAbout(takenAt, presentTime(device));
+    const doubt = isMoved && doubtAbout(takenAt, readNow());
     if (!doubt) return true;
     return confirm({
       title: "Is this time right?",
@@ -50,7 +49,7 @@ export default function MealForm({ title, meal, dayStart, isSaved }) {
 
   async function save() {
     if (!(await isTimeMeant())) return;
-    const { error } = await saveTypedMeal({ id: meal.id, takenAt, label, note });
+    const { error } = await saveMeal({ id: meal.id, takenAt, label, note });
     if (error) return;
     toastDone("Meal saved");
     leave();
@@ -63,7 +62,7 @@ export default function MealForm({ title, meal, dayStart, isSaved }) {
         ? "Daykeel's copy of the photo goes too. The one in your library stays."
         : "It will no longer count towards your scores.",
       done: "Meal deleted",
-      run: () => eraseMeal(meal.id),
+      run: () => deleteMeal(meal.id),
     });
     if (isDeleted) leave();
   }
@@ -73,7 +72,7 @@ export default function MealForm({ title, meal, dayStart, isSaved }) {
       kind="sheet"
       title={title}
       footer={
-        <Button label="Save" busy={saving.isLoading} disabled={erasing.isLoading} onPress={save} />
+        <Button label="Save" busy={saving.isLoading} disabled={deleting.isLoading} onPress={save} />
       }
     >
       {meal.photoUri && <LargePhoto uri={meal.photoUri} />}
@@ -92,7 +91,7 @@ export default function MealForm({ title, meal, dayStart, isSaved }) {
           label="Delete meal"
           kind="danger"
           icon={Trash}
-          busy={erasing.isLoading}
+          busy={deleting.isLoading}
           onPress={remove}
         />
       )}

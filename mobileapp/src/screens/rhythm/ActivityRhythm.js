@@ -46,7 +46,7 @@ export default function ActivityRhythm({ scores, days, laterDays }) {
         days={days}
         laterDays={laterDays}
         rowsOf={rowsOf}
-        whenEmpty="No steps on these dates. They come from your health data, or you can add an hour's by hand."
+        whenEmpty="They come from your health data, or you can add an hour's by hand."
       />
     </>
   );

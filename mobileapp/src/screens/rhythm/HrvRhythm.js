@@ -42,26 +42,28 @@ export default function HrvRhythm({ scores, days, laterDays }) {
         measured="Your nightly HRV"
         needs="nights with heart rate variability (HRV) readings"
       />
-      <Card title="Heart rate variability">
-        {summary && (
-          <DatePlot
-            values={means}
-            {...scaleAround(means)}
-            ends={[days[0], days.at(-1)].map(({ date }) => formatDate(date, "dayMonth"))}
-            color="hrv"
-            summary={summary}
-          />
-        )}
-        <Figure label="Measure" value={`${health.hrvMeasure}, in ms`} />
-        {heartRates.length > 0 && (
-          <Figure label="Sleeping heart rate" value={heartRateText(mean(heartRates))} />
-        )}
-      </Card>
+      {(summary || heartRates.length > 0) && (
+        <Card title="Heart rate variability">
+          {summary && (
+            <DatePlot
+              values={means}
+              {...scaleAround(means)}
+              ends={[days[0], days.at(-1)].map(({ date }) => formatDate(date, "dayMonth"))}
+              color="hrv"
+              summary={summary}
+            />
+          )}
+          <Figure label="Measure" value={`${health.hrvMeasure}, in ms`} />
+          {heartRates.length > 0 && (
+            <Figure label="Sleeping heart rate" value={heartRateText(mean(heartRates))} />
+          )}
+        </Card>
+      )}
       <RecordList
         days={days}
         laterDays={laterDays}
         rowsOf={rowsOf}
-        whenEmpty={`No readings on these dates. They come from a watch or ring that you wear asleep, through ${health.name}.`}
+        whenEmpty={`HRV readings (${health.hrvMeasure}) come from a watch or ring that you wear asleep, through ${health.name}.`}
       />
       <HealthOffer />
     </>

@@ -54,16 +54,13 @@ export default function MealsRhythm({ scores, days, laterDays }) {
           {scores.meals.score !== null && <Deviations days={days} />}
         </Card>
       )}
-      <WeightList />
-      <Text role="heading" variant="subheading">
-        Meal times
-      </Text>
       <RecordList
         days={days}
         laterDays={laterDays}
         rowsOf={rowsOf}
-        whenEmpty="No meals on these dates. Add one here, or import photos on the Meals tab."
+        whenEmpty="Add one here, or import photos on the Meals tab."
       />
+      <WeightList />
     </>
   );
 }

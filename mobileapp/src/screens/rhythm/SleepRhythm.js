@@ -44,7 +44,7 @@ export default function SleepRhythm({ scores, days, laterDays }) {
         days={days}
         laterDays={laterDays}
         rowsOf={rowsOf}
-        whenEmpty="No sleep on these dates. Add the nights that you remember."
+        whenEmpty="Add the nights that you remember."
       />
     </>
   );

@@ -1,3 +1,4 @@
+import Trash from "lucide-react-native/icons/trash";
 import Button from "../../components/ui/Button";
 import Notice from "../../components/ui/Notice";
 import { useDevice } from "../../context/DeviceContext";
@@ -67,6 +68,7 @@ export default function StepsSheet({ route }) {
       {original?.source === "manual" && (
         <Button
           kind="danger"
+          icon={Trash}
           label="Delete steps"
           onPress={() => form.remove(deletion, () => deleteStepHour(original.id))}
         />

@@ -45,7 +45,7 @@ export default function WeightList() {
       <Loaded query={query}>
         {({ entries }) =>
           entries.length === 0 ? (
-            <Text color="soft">No weight recorded. It is no part of any score.</Text>
+            <Text color="soft">No weight recorded. Weight does not affect your score.</Text>
           ) : (
             <RowGroup>
               {entries.map((entry) => (

@@ -1,8 +1,8 @@
+import Trash from "lucide-react-native/icons/trash";
 import Button from "../../components/ui/Button";
-import { useDevice } from "../../context/DeviceContext";
+import { useReadNow } from "../../context/PresentContext";
 import { WEIGHT_RANGES, readKilograms, weightIn } from "../../rules/amounts";
-import { clockOf, dateOf } from "../../rules/time";
-import { presentTime } from "../../services/present";
+import { dateOf, minuteOf } from "../../rules/time";
 import { useUserQuery } from "../../store/user";
 import { useDeleteWeightMutation, useSaveWeightMutation } from "../../store/weight";
 import AmountPage from "./AmountPage";
@@ -13,17 +13,17 @@ const DELETION = { title: "Delete this weight?", message: "This cannot be undone
 /** Takes `{ entry }` to edit a manual weight, or nothing to add one. */
 export default function WeightSheet({ route }) {
   const original = route.params?.entry;
-  const device = useDevice();
+  const readNow = useReadNow();
   const { weightUnit: unit } = useUserQuery().data;
   const [saveWeight] = useSaveWeightMutation();
   const [deleteWeight] = useDeleteWeightMutation();
   const { from, to } = WEIGHT_RANGES[unit];
 
-  const at = original?.at ?? presentTime(device);
+  const at = original?.at ?? readNow();
   const shown = original ? weightIn(unit, original.kg) : "";
   const form = useAmountForm({
     noun: "Weight",
-    initial: { text: shown, date: dateOf(at), clock: Math.floor(clockOf(at)) },
+    initial: { text: shown, date: dateOf(at), clock: minuteOf(at) },
     // The text is rounded, so left as it is it must not change the stored weight.
     read: (text) => (original && text === shown ? original.kg : readKilograms(text, unit)),
     write: (kg, wallTime) => saveWeight({ original, wallTime, kg }),
@@ -39,6 +39,7 @@ export default function WeightSheet({ route }) {
       {original && (
         <Button
           kind="danger"
+          icon={Trash}
           label="Delete weight"
           onPress={() => form.remove(DELETION, () => deleteWeight(original.id))}
         />

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { shallowEqual } from "react-redux";
 import { toastDone } from "../../components/ui/Toasts";
-import useConfirm from "../../hooks/useConfirm";
+import useDeletion from "../../hooks/useDeletion";
 import useLeaveGuard from "../../hooks/useLeaveGuard";
 import { wallTimeOf } from "../../rules/time";
 
@@ -10,19 +10,22 @@ import { wallTimeOf } from "../../rules/time";
  * `read(text)` gives the amount or null, and `write(amount, wallTime)` runs a store mutation.
  */
 export default function useAmountForm({ noun, initial, read, write }) {
-  const confirm = useConfirm();
+  const askToDelete = useDeletion();
   const [opened] = useState(initial);
   const [values, setValues] = useState(initial);
   const [attempt, setAttempt] = useState({});
   const leave = useLeaveGuard(!shallowEqual(values, opened));
 
-  async function finishWith(mutation, message) {
-    setAttempt({ isBusy: true });
-    const { error } = await mutation;
+  async function save() {
+    const amount = read(values.text);
+    setAttempt({ isUnreadable: amount === null, isBusy: amount !== null });
+    if (amount === null) return;
+
+    const { error } = await write(amount, wallTimeOf(values.date, values.clock));
     if (error) {
       setAttempt({ refusal: error.refusal });
     } else {
-      toastDone(message);
+      toastDone(`${noun} saved`);
       leave();
     }
   }
@@ -34,14 +37,9 @@ export default function useAmountForm({ noun, initial, read, write }) {
       setAttempt({});
       setValues((current) => ({ ...current, ...changes }));
     },
-    async save() {
-      const amount = read(values.text);
-      if (amount === null) setAttempt({ isUnreadable: true });
-      else await finishWith(write(amount, wallTimeOf(values.date, values.clock)), `${noun} saved`);
-    },
-    async remove(question, mutate) {
-      const isSure = await confirm({ ...question, action: "Delete", destroys: true });
-      if (isSure) await finishWith(mutate(), `${noun} deleted`);
+    save,
+    async remove(question, run) {
+      if (await askToDelete({ ...question, done: `${noun} deleted`, run })) leave();
     },
   };
 }

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { View } from "react-native";
-import Mark from "../../components/Mark";
 import Button from "../../components/ui/Button";
 import Notice from "../../components/ui/Notice";
 import Page from "../../components/ui/Page";
@@ -8,6 +7,7 @@ import Text from "../../components/ui/Text";
 import TextField from "../../components/ui/TextField";
 import { useSession } from "../../context/SessionContext";
 import useStyles from "../../hooks/useStyles";
+import Mark from "./Mark";
 import useSignInCall from "./useSignInCall";
 
 export default function EmailScreen({ navigation }) {

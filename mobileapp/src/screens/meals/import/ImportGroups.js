@@ -4,7 +4,7 @@ import Notice from "../../../components/ui/Notice";
 import Pill from "../../../components/ui/Pill";
 import RowGroup from "../../../components/ui/RowGroup";
 import { countOf } from "../../../rules/format";
-import { MOST_PHOTOS, labelOf, likelyDateOf } from "../../../rules/importRows";
+import { MOST_PHOTOS, mealLabelOf, likelyDateOf } from "../../../rules/importRows";
 import { SAME_MEAL_MINUTES, findExtraShots } from "../../../rules/sameMeal";
 import AllAtOnce from "./AllAtOnce";
 import FailedRow from "./FailedRow";
@@ -25,7 +25,7 @@ export default function ImportGroups({ rows, groups, edits, dayStart, savedMeals
       key={row.uri}
       row={row}
       edits={edits}
-      label={labelOf(row, dayStart)}
+      label={mealLabelOf(row, dayStart)}
       likelyDate={likelyDateOf(row, rows)}
       sameMealAt={extraShots.get(row.uri)}
     />

@@ -7,7 +7,7 @@ import { usePresent } from "../../../context/PresentContext";
 import useLeaveGuard from "../../../hooks/useLeaveGuard";
 import useStyles from "../../../hooks/useStyles";
 import { countOf } from "../../../rules/format";
-import { datesIn, groupRows, labelOf, repeatsOf } from "../../../rules/importRows";
+import { datesIn, groupRows, mealLabelOf, repeatsOf } from "../../../rules/importRows";
 import { useImportSurroundingsQuery } from "../../../store/photoImport";
 import ImportFooter from "./ImportFooter";
 import ImportGroups from "./ImportGroups";
@@ -37,7 +37,7 @@ export default function ImportSheet({ route }) {
     const result = await save(
       ready.map((row) => ({
         ...row,
-        label: labelOf(row, dayStart),
+        label: mealLabelOf(row, dayStart),
         repeats: repeatsOf(row, rows),
       })),
     );

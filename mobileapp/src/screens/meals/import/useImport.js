@@ -1,14 +1,14 @@
 import { useEffect, useMemo, useReducer, useRef, useState } from "react";
 import { useDispatch } from "react-redux";
 import { useDevice } from "../../../context/DeviceContext";
+import { useReadNow } from "../../../context/PresentContext";
 import { changeRows, guessAccepted, startRows, timeSet } from "../../../rules/importRows";
-import { presentTime } from "../../../services/present";
 import { readImport, saveImport } from "../../../store/photoImport";
 
-const createEdits = (device, change) => ({
-  setTime: (row, takenAt) => change([timeSet(row, takenAt, "user", presentTime(device))]),
+const createEdits = (device, readNow, change) => ({
+  setTime: (row, takenAt) => change([timeSet(row, takenAt, "user", readNow())]),
   setLabel: ({ uri }, label) => change([{ uri, label }]),
-  acceptGuesses: (rows) => change(rows.map((row) => guessAccepted(row, presentTime(device)))),
+  acceptGuesses: (rows) => change(rows.map((row) => guessAccepted(row, readNow()))),
   confirmTimes: (rows) => change(rows.map(({ uri }) => ({ uri, doubt: null }))),
   drop(rows) {
     change(rows.map(({ uri }) => ({ uri, status: "dropped" })));
@@ -23,9 +23,10 @@ function discardCopies({ photos, reportError }, rows) {
 /** The draft of one import. It reads `photos` at once, and deletes their copies when it ends. */
 export default function useImport(photos) {
   const device = useDevice();
+  const readNow = useReadNow();
   const dispatch = useDispatch();
   const [rows, change] = useReducer(changeRows, photos, startRows);
-  const edits = useMemo(() => createEdits(device, change), [device]);
+  const edits = useMemo(() => createEdits(device, readNow, change), [device, readNow]);
   const [countBeingSaved, setCountBeingSaved] = useState(0);
   const reading = useRef(null);
   const saving = useRef(null);

@@ -1,8 +1,8 @@
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
-import { useDevice } from "../context/DeviceContext";
-import useHealthAccess from "../hooks/useHealthAccess";
-import { healthAdvice } from "./healthAdvice";
-import ListRow from "./ui/ListRow";
+import { healthAdvice } from "../../components/healthAdvice";
+import ListRow from "../../components/ui/ListRow";
+import { useDevice } from "../../context/DeviceContext";
+import useHealthAccess from "../../hooks/useHealthAccess";
 
 const STATUS_WORDS = {
   unasked: "Not connected",

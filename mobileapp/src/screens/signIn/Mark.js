@@ -1,5 +1,5 @@
 import { Path, Rect, Svg } from "react-native-svg";
-import mark from "../../assets/mark.json";
+import mark from "../../../assets/mark.json";
 
 /** Daykeel's mark: the sun rising over a boat's hull and keel. */
 export default function Mark({ size }) {

@@ -3,7 +3,7 @@ import { storeSleep } from "./nights";
 import { startApp } from "./startApp";
 
 /** Starts the app with these sleep sessions stored, and opens the Clock tab. */
-export async function openClock(sleep, { seed, ...clockSettings } = {}) {
+export async function startOnClock(sleep, { seed, ...clockSettings } = {}) {
   const phone = await startApp({
     ...clockSettings,
     async seed(account) {

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { usePresent } from "../context/PresentContext";
-import useStyles from "../hooks/useStyles";
-import { useHabitsQuery } from "../store/habits";
-import CurrentStreak from "./CurrentStreak";
-import HabitCheckbox from "./HabitCheckbox";
-import Button from "./ui/Button";
-import Card from "./ui/Card";
-import Loaded from "./ui/Loaded";
-import Text from "./ui/Text";
+import CurrentStreak from "../../components/CurrentStreak";
+import HabitCheckbox from "../../components/HabitCheckbox";
+import Button from "../../components/ui/Button";
+import Card from "../../components/ui/Card";
+import Loaded from "../../components/ui/Loaded";
+import Text from "../../components/ui/Text";
+import { usePresent } from "../../context/PresentContext";
+import useStyles from "../../hooks/useStyles";
+import { useHabitsQuery } from "../../store/habits";
 
 function DueHabits({ habits }) {
   const styles = useStyles(stylesFor);
