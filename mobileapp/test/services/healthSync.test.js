@@ -63,7 +63,7 @@ test("signing out during a sync stops it without a fault", async () => {
 test("a sync that stored its records has not failed, though its time cannot be saved", async () => {
   const account = await connectedAccount(RECORDS);
   account.device.reportError = jest.fn();
-  account.device.settings.setItem = () => Promise.reject(new Error("Disk full"));
+  account.device.keyValues.setItem = () => Promise.reject(new Error("Disk full"));
   expect(await syncHealth(account)).toBe("synced");
 });
 
