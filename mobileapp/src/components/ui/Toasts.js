@@ -10,7 +10,7 @@ import Glyph from "./Glyph";
 import Text from "./Text";
 
 function show(type, title, detail) {
-  Toast.show({ type, text1: title, text2: detail });
+  Toast.show({ type, text1: title, text2: detail, visibilityTime: detail ? 5000 : 2500 });
   AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
 }
 

@@ -7,7 +7,7 @@ import MealForm from "./MealForm";
 export default function MealSheet({ route }) {
   const id = route.params?.id;
   const query = useMealDraftQuery(id);
-  const title = id ? "Edit meal" : "Add a meal";
+  const title = id ? "Edit meal" : "Add meal";
 
   if (query.data) return <MealForm title={title} isSaved={Boolean(id)} {...query.data} />;
   return (

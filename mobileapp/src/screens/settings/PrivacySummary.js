@@ -9,7 +9,7 @@ export default function PrivacySummary() {
       <ListRow
         icon={Smartphone}
         title="What stays on this phone"
-        detail="Your sleep, meals, photos, health data, habits and chat history. Our server has no copy."
+        detail="Your sleep, meals, photos, health data, habits and chat history. Our server and your phone's backups have no copy."
       />
       <ListRow
         icon={Server}
