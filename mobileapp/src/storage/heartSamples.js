@@ -37,22 +37,31 @@ export async function readNewestHeartTime(database, measure) {
   return row.time;
 }
 
+async function deleteOthers(database, measure, samples, { from, to }) {
+  const stored = await database.first(
+    `SELECT json_group_array(externalId) AS ids FROM heartSamples
+     WHERE measure = ?
+       AND at >= strftime(${UTC_TIME}, ?, 'unixepoch')
+       AND at < strftime(${UTC_TIME}, ?, 'unixepoch')`,
+    [measure, from / 1000, to / 1000],
+  );
+  const kept = new Set(samples.map((sample) => sample.externalId));
+  const gone = JSON.parse(stored.ids).filter((id) => !kept.has(id));
+  await database.run(
+    "DELETE FROM heartSamples WHERE externalId IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(gone)],
+  );
+}
+
 /**
  * Stores a HealthSource's samples, and deletes the others of that measure between the instants
  * `from` and `to`. They travel as one JSON text, since a statement for each costs three native
  * calls.
  */
-export async function mirrorHeartSamples(database, measure, samples, { from, to }) {
+export async function mirrorHeartSamples(database, measure, samples, range) {
   const kind = measure === HEART_RATE_MEASURE ? "hr" : "hrv";
   const json = JSON.stringify(samples.map(({ externalId, at, value }) => [externalId, at, value]));
-  await database.run(
-    `DELETE FROM heartSamples
-     WHERE measure = ?
-       AND at >= strftime(${UTC_TIME}, ?, 'unixepoch')
-       AND at < strftime(${UTC_TIME}, ?, 'unixepoch')
-       AND externalId NOT IN (SELECT value ->> 0 FROM json_each(?))`,
-    [measure, from / 1000, to / 1000, json],
-  );
+  await deleteOthers(database, measure, samples, range);
   await database.run(
     `INSERT INTO heartSamples (kind, measure, source, externalId, at, value)
      SELECT ?, ?, 'health', value ->> 0,
