@@ -12,7 +12,7 @@ function uuidFrom(text) {
   ].join("-");
 }
 
-// As in PostgreSQL, an email keeps its id over restarts, and gets a new one after a deletion.
+// An email keeps its id over restarts. After a deletion it gets a new one, until the next restart.
 function accountIdOf(email, deletedIds) {
   let id = uuidFrom(email);
   while (deletedIds.has(id)) id = uuidFrom(id);

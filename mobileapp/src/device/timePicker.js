@@ -13,7 +13,7 @@ const toDate = (mode, value) =>
 const fromDate = (mode, date) =>
   mode === "date" ? dateOf(date.toISOString()) : minuteOf(date.toISOString());
 
-function open({ mode, value, uses24Hours }) {
+function showDialog({ mode, value, uses24Hours }) {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode,
@@ -24,6 +24,17 @@ function open({ mode, value, uses24Hours }) {
       onDismiss: () => resolve(null),
       onError: reject,
     });
+  });
+}
+
+let isOpen = false;
+
+// The library never answers a second request that is made while its dialog is open.
+async function open(request) {
+  if (isOpen) return null;
+  isOpen = true;
+  return showDialog(request).finally(() => {
+    isOpen = false;
   });
 }
 

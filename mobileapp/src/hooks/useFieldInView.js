@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { Keyboard, TextInput } from "react-native";
 
 // Leaves room for the field's error message.
@@ -9,25 +9,27 @@ export default function useFieldInView() {
   const scrollView = useRef(null);
   const visibleHeight = useRef(0);
 
-  useEffect(() => {
-    function scrollAbove(left, top, width, height) {
+  const showField = useCallback(() => {
+    if (!Keyboard.isVisible() || !scrollView.current) return;
+    const field = TextInput.State.currentlyFocusedInput();
+    // On the screens underneath, the field is no descendant, and nothing is called back.
+    field?.measureLayout(scrollView.current.getInnerViewRef(), (left, top, width, height) => {
       const y = top + height + ROOM_BELOW - visibleHeight.current;
-      scrollView.current?.scrollTo({ y: Math.max(0, y) });
-    }
-
-    const keyboard = Keyboard.addListener("keyboardDidShow", () => {
-      if (!scrollView.current) return;
-      const field = TextInput.State.currentlyFocusedInput();
-      // On the screens underneath, the field is no descendant, and nothing is called back.
-      field?.measureLayout(scrollView.current.getInnerViewRef(), scrollAbove);
+      if (y > 0) scrollView.current?.scrollTo({ y });
     });
-    return () => keyboard.remove();
   }, []);
+
+  // iOS shrinks the view before the keyboard has shown, and Android after.
+  useEffect(() => {
+    const keyboard = Keyboard.addListener("keyboardDidShow", showField);
+    return () => keyboard.remove();
+  }, [showField]);
 
   return {
     ref: scrollView,
     onLayout(event) {
       visibleHeight.current = event.nativeEvent.layout.height;
+      showField();
     },
   };
 }

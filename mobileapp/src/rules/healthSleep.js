@@ -1,21 +1,22 @@
 import { offsetsIn, timeOfRecord } from "./healthOffsets";
 import { joinSleep, overlaps } from "./nights";
 import { sum } from "./statistics";
-import { instantOf, timeAtOffset } from "./time";
+import { instantOf, minutesBetween, timeAtOffset } from "./time";
 
-/** The share of a stay in bed that a sleep covers, from 0 to 1. */
-function shareOf(stay, sleep) {
-  const [from, to] = [instantOf(stay.start), instantOf(stay.end)];
-  const overlap = Math.min(to, instantOf(sleep.end)) - Math.max(from, instantOf(sleep.start));
-  return Math.max(overlap, 0) / (to - from);
-}
+const lengthOf = ({ start, end }) => minutesBetween(start, end);
 
-/** Time in bed stands for the night when sleep covers under half of it: no watch, or a flat one. */
+/** Time in bed stands in for sleep that is under half as long: no watch, or a flat one. */
 function joinPieces(pieces) {
   const asleep = joinSleep(pieces.filter((piece) => !piece.isInBed));
-  const inBed = joinSleep(pieces.filter((piece) => piece.isInBed));
-  const lacksSleep = (stay) => sum(asleep.map((sleep) => shareOf(stay, sleep))) < 0.5;
-  return joinSleep([...asleep, ...inBed.filter(lacksSleep)]);
+  const sleepDuring = (stay) => asleep.filter((sleep) => overlaps(sleep, stay));
+  const standIns = joinSleep(pieces.filter((piece) => piece.isInBed)).filter(
+    (stay) => sum(sleepDuring(stay).map(lengthOf)) < lengthOf(stay) / 2,
+  );
+  const replaced = standIns.flatMap(sleepDuring);
+  return [
+    ...asleep.filter((sleep) => !replaced.includes(sleep)),
+    ...joinSleep([...standIns, ...replaced]),
+  ];
 }
 
 /** Makes sessions of a HealthSource's pieces. */

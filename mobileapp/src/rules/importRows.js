@@ -16,19 +16,21 @@ export const isSamePhoto = (a, b) => a.hash === b.hash || (a.shot !== null && a.
 export const repeatsOf = (row, rows) =>
   rows.filter((other) => other.status === "repeat" && isSamePhoto(row, other));
 
-/** The reducer of the rows. Each change is a row's `uri` and its new fields. */
-export function changeRows(rows, changes) {
-  const changeTo = (row) => changes.find(({ uri }) => uri === row.uri);
-  // When a photo is dropped, the next copy of it in the pick takes its place.
-  const successors = rows
-    .filter((row) => row.status === "open" && changeTo(row)?.status === "dropped")
-    .map((row) => repeatsOf(row, rows)[0]);
-
-  return rows.map((row) => {
-    const change = successors.includes(row) ? { status: "open" } : changeTo(row);
-    return change ? { ...row, ...change } : row;
-  });
+/** A repeat of photos that were all dropped takes their place. */
+function reopenIfAlone(row, index, rows) {
+  if (row.status !== "repeat") return row;
+  const twins = rows.slice(0, index).filter((earlier) => isSamePhoto(row, earlier));
+  return twins.every((twin) => twin.status === "dropped") ? { ...row, status: "open" } : row;
 }
+
+/** The reducer of the rows. Each change is a row's `uri` and its new fields. */
+export const changeRows = (rows, changes) =>
+  rows
+    .map((row) => {
+      const change = changes.find(({ uri }) => uri === row.uri);
+      return change ? { ...row, ...change } : row;
+    })
+    .map(reopenIfAlone);
 
 /** `origin` is "photo", "name", "edit" or "user". */
 export const timeSet = ({ uri }, takenAt, origin, now) => ({

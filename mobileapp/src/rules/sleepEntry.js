@@ -35,11 +35,11 @@ export function sessionOf({ date, bedtime, wake }, timeZone, like) {
   return { start, end };
 }
 
-/** A night that shows which zone a date was spent in: its own, or two neighbours that agree. */
-export function nightInSameZone([before, day, after]) {
+/** The offsets for a date between two nights that were spent in one zone, as a `{ start, end }`. */
+export function stayBetween(before, after) {
   const doAgree =
     before.night && after.night && offsetOf(before.night.end) === offsetOf(after.night.start);
-  return day.night ?? (doAgree ? { start: before.night.end, end: after.night.start } : null);
+  return doAgree ? { start: before.night.end, end: after.night.start } : null;
 }
 
 /** The times of the last night of this kind; failing that, of the last night of any kind. */

@@ -30,7 +30,6 @@ export async function openAccount(device, { token, user }, onTokenRefused) {
 
   const account = {
     id,
-    authSubject: user.id,
     email: user.email,
     device,
     database,

@@ -86,9 +86,3 @@ export async function sendOldestPending(account) {
     return "failed";
   }
 }
-
-/** Lets later questions past one that the coach keeps failing on. */
-export async function giveUpOldestPending({ database }) {
-  const question = await readOldestPending(database);
-  if (question) await writeMessageStatus(database, question.id, "failed");
-}

@@ -1,14 +1,7 @@
 import { clearLogin, readLogin, writeLogin } from "../storage/login";
 import { createQueue } from "../storage/queue";
 import { openAccount } from "./account";
-import {
-  beginDeletion,
-  deleteFromServer,
-  finishDeletion,
-  readBegunDeletion,
-  removeTraces,
-  settleServerDeletion,
-} from "./deletion";
+import { beginDeletion, finishDeletion, readBegunDeletion, removeTraces } from "./deletion";
 import { callServer } from "./server";
 
 /**
@@ -60,7 +53,6 @@ export function createSessionKeeper(device, onChange) {
 
     async signIn(email, code) {
       const login = await callServer(device.http, { url: "/auth/verify", data: { email, code } });
-      await settleServerDeletion(device, login.user);
       await writeLogin(device, login);
       await restore();
     },
@@ -80,7 +72,7 @@ export function createSessionKeeper(device, onChange) {
     /** Throws a ServerError, and deletes nothing here, unless the server confirms. */
     async deleteAccount() {
       const leaving = account;
-      await deleteFromServer(leaving);
+      await leaving.callServer({ method: "delete", url: "/account" });
       await beginDeletion(leaving);
       await restore({ isDeleted: true });
     },

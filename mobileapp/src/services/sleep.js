@@ -1,5 +1,5 @@
 import { addDays, weekdayOf } from "../rules/dates";
-import { dateToAdd, lastTimes, nightInSameZone, sleepProblem } from "../rules/sleepEntry";
+import { dateToAdd, lastTimes, sleepProblem, stayBetween } from "../rules/sleepEntry";
 import { dateOf } from "../rules/time";
 import { writeDayOffMark } from "../storage/dayMarks";
 import { readLastWakeBefore, readSleepAround, writeManualSleep } from "../storage/sleepSessions";
@@ -9,8 +9,8 @@ import { loadDays } from "./clock";
 import { presentTime } from "./present";
 
 export async function loadDay(account, date) {
-  const threeDays = await loadDays(account, addDays(date, 1), 3);
-  return { ...threeDays[1], nightInSameZone: nightInSameZone(threeDays) };
+  const [before, day, after] = await loadDays(account, addDays(date, 1), 3);
+  return { ...day, stay: stayBetween(before, after) };
 }
 
 /** Four weeks, newest first, and the date on which the next page with any sleep in it starts. */

@@ -12,6 +12,3 @@ export const localIdNote = (device, email) => noteAt(device, `localId.${email}`)
 
 /** The `{ id, email }` of the account whose data is being removed from this phone. */
 export const phoneDeletionNote = (device) => noteAt(device, "deletingFromPhone");
-
-/** The server's id of this email's account, which it was asked to delete and has not answered for. */
-export const serverDeletionNote = (device, email) => noteAt(device, `deletingFromServer.${email}`);

@@ -36,3 +36,6 @@ export const insertReply = (database, { id, turn, text, citations, createdAt }) 
 
 export const writeMessageStatus = (database, id, status) =>
   database.run("UPDATE chatMessages SET status = ? WHERE id = ?", [status, id]);
+
+export const failPendingQuestions = (database) =>
+  database.run("UPDATE chatMessages SET status = 'failed' WHERE status = 'pending'");

@@ -1,10 +1,5 @@
-import {
-  giveConsent,
-  giveUpOldestPending,
-  loadConsent,
-  loadThread,
-  queueQuestion,
-} from "../services/coach";
+import { giveConsent, loadConsent, loadThread, queueQuestion } from "../services/coach";
+import { failPendingQuestions } from "../storage/chatMessages";
 import { api } from "./api";
 
 export const coachApi = api.injectEndpoints({
@@ -17,8 +12,8 @@ export const coachApi = api.injectEndpoints({
       query: (text) => (account) => queueQuestion(account, text),
       invalidatesTags: ["Coach"],
     }),
-    giveUpQuestion: build.mutation({
-      query: () => giveUpOldestPending,
+    giveUpPending: build.mutation({
+      query: () => (account) => failPendingQuestions(account.database),
       invalidatesTags: ["Coach"],
     }),
     coachConsent: build.query({
@@ -35,7 +30,7 @@ export const coachApi = api.injectEndpoints({
 export const {
   useThreadQuery,
   useQueueQuestionMutation,
-  useGiveUpQuestionMutation,
+  useGiveUpPendingMutation,
   useCoachConsentQuery,
   useGiveCoachConsentMutation,
 } = coachApi;

@@ -60,7 +60,7 @@ export const outbox = createSlice({
         state.problem = problem;
       })
       .addMatcher(coachApi.endpoints.queueQuestion.matchFulfilled, makeDue)
-      .addMatcher(coachApi.endpoints.giveUpQuestion.matchFulfilled, makeDue),
+      .addMatcher(coachApi.endpoints.giveUpPending.matchFulfilled, makeDue),
 });
 
 export const { retryAsked, networkReported } = outbox.actions;

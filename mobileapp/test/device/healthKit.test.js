@@ -42,3 +42,14 @@ test("a zone that the phone does not know by name is taken as the user's own", a
   await phone.sync({ weight: [{ id: "weight", start: at, value: 70, timeZone: "Local Time" }] });
   expect(await phone.weights()).toEqual([{ at, kg: 70 }]);
 });
+
+test.each([
+  ["overlaps", march(16, "23:00"), march(17, "07:00")],
+  ["ends just before", march(17, "01:30"), march(17, "02:45")],
+])("time in bed that %s a full night does not stretch it", async (_, start, end) => {
+  const phone = await connectedPhone(healthKit);
+  const inBed = { id: "phone", start, end, stages: [{ stage: "inBed", start, end }] };
+  const night = { start: march(17, "03:30"), end: march(17, "11:30") };
+  await phone.sync({ sleep: [inBed, { id: "watch", ...night }] });
+  expect(await phone.sleep()).toContainEqual(night);
+});

@@ -42,6 +42,7 @@ test("the picker opens on the field's time, whatever the phone's zone", async ()
   await openPicker("Woke up: 07:00");
   const { value, timeZoneName } = picker.props();
   expect(value.toLocaleTimeString("en-GB", { timeZone: timeZoneName })).toBe("07:00:00");
+  await picker.cancel();
 });
 
 test("a picked time of 00:00 reaches the field", async () => {

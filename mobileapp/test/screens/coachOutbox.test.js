@@ -78,8 +78,9 @@ describe("a message that did not get through", () => {
   test("giving it up lets the next question through", async () => {
     await leavePending("naps", "tea");
     await tap("Don't send");
-    await screen.findByText("About tea");
-    expect(shownMessages()).toEqual(["You: naps", "You: tea", "Coach: About tea"]);
+    await askCoach("light");
+    await screen.findByText("About light");
+    expect(shownMessages()).toEqual(["You: naps", "You: tea", "You: light", "Coach: About light"]);
   });
 
   test("its late reply goes under it, ahead of later questions", async () => {

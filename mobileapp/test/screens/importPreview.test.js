@@ -137,6 +137,13 @@ describe("of two copies of one shot", () => {
     expect(await saveAndRead(phone, "Save 1 meal")).toHaveLength(1);
   });
 
+  test("neither stays when one photo a meal is kept", async () => {
+    const first = await photoTakenAt("2027:03:16 12:28:00");
+    const phone = await startOnPreview([first, await makePhoto(shot), await makePhoto(shot)]);
+    await tap("Keep one photo a meal");
+    expect(await saveAndRead(phone, "Save 1 meal")).toHaveLength(1);
+  });
+
   test("the whole one gives the picture when the first is cut off", async () => {
     const phone = await startOnPreview([cutOff(await makePhoto(shot)), await makePhoto(shot)]);
     expect(await saveAndRead(phone, "Save 1 meal")).toMatchObject([

@@ -108,3 +108,13 @@ test("a night typed in between two nights abroad is in their time zone", async (
   await tap("Save");
   expect(await screen.findByText("Another time zone (UTC+13)")).toBeOnTheScreen();
 });
+
+test("a nap after a night flight is in the phone's time zone", async () => {
+  const flight = { start: "2027-03-16T22:00:00-04:00", end: "2027-03-17T07:00:00+00:00" };
+  const phone = await openNight([flight], /^Wed 17 Mar/);
+  await tap("Add another sleep");
+  await pick(phone, "Fell asleep", 14 * 60);
+  await pick(phone, "Woke up", 15 * 60);
+  await tap("Save");
+  expect(await screen.findByText("1 h · not counted")).toBeOnTheScreen();
+});

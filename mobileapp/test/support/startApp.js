@@ -1,4 +1,5 @@
 import { cleanupAsync, renderAsync } from "@testing-library/react-native";
+import { setTimeout as sleep } from "node:timers/promises";
 import App from "../../src/App";
 import { createSessionKeeper } from "../../src/services/session";
 import { updateUser } from "../../src/storage/users";
@@ -8,6 +9,9 @@ import { createTestDevice } from "./testDevice";
 import { startTestServer } from "./testServer";
 
 export const EMAIL = "ada@example.com";
+
+// RTK Query leaves a timer of 500 ms running, which is just as long as Jest gives a worker to exit.
+afterAll(() => sleep(500));
 
 /** A new phone and its server. `launch` starts the app, or kills it and starts it again. */
 export async function setUpPhone(clockSettings) {

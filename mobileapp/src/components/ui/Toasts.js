@@ -45,14 +45,7 @@ export default function Toasts() {
   const insets = useSafeAreaInsets();
   const { space } = useTheme();
   // At the top, a toast is clear of the keyboard and of a form's buttons.
-  const toasts = (
-    <Toast
-      config={CARDS}
-      type="done"
-
-      topOffset={insets.top + space.medium}
-    />
-  );
+  const toasts = <Toast config={CARDS} type="done" topOffset={insets.top + space.medium} />;
 
   // On iOS a sheet covers the app's root view, and the toast has to stay above it.
   if (Platform.OS !== "ios") return toasts;

@@ -19,7 +19,7 @@ export default function useSleepForm({ suggestion, original }) {
   const isDayOff = edits.isDayOff ?? day?.isDayOff;
   const times = stored ?? (isDayOff ? suggestion.dayOffTimes : suggestion.workdayTimes);
   const entry = { ...times, ...edits, date, isDayOff };
-  const session = sessionOf(entry, timeZone, original ?? day?.nightInSameZone);
+  const session = sessionOf(entry, timeZone, original ?? day?.stay);
 
   // A health session stays as it is: the user's own session hides it.
   const id = original?.source === "manual" ? original.id : undefined;

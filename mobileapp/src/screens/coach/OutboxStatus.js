@@ -11,7 +11,7 @@ import { usePresent } from "../../context/PresentContext";
 import useTimeFormat from "../../hooks/useTimeFormat";
 import { clockOf } from "../../rules/time";
 import { timeInZone } from "../../rules/timeZone";
-import { useGiveUpQuestionMutation } from "../../store/coach";
+import { useGiveUpPendingMutation } from "../../store/coach";
 import { retryAsked, selectOutbox } from "../../store/outbox";
 import WritingBubble from "./WritingBubble";
 
@@ -23,7 +23,7 @@ export default function OutboxStatus() {
   const { isOnline, problem } = useSelector(selectOutbox);
   const { timeZone } = usePresent();
   const { clockText } = useTimeFormat();
-  const [giveUp] = useGiveUpQuestionMutation();
+  const [giveUp] = useGiveUpPendingMutation();
   const title = PROBLEM_TITLES[problem?.kind];
 
   useEffect(() => {

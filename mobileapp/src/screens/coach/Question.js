@@ -7,7 +7,7 @@ import Bubble from "./Bubble";
 
 const STATUS_NOTES = {
   pending: "Pending",
-  failed: "Not sent. Try asking in other words.",
+  failed: "Not sent",
 };
 
 export default function Question({ message: { text, status } }) {

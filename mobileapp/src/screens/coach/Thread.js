@@ -13,15 +13,15 @@ export default function Thread({ messages, onReachOldest }) {
   const styles = useStyles(stylesFor);
   const list = useRef(null);
   const { space } = useTheme();
-  const [listHeight, setListHeight] = useState(Infinity);
+  const listHeight = useRef(Infinity);
   const [newestHeight, setNewestHeight] = useState(0);
   const [newest] = messages;
 
   // A reply that is taller than the list opens at its first line.
-  const overflow = newest.role === "coach" ? Math.max(0, newestHeight - listHeight) : 0;
   useEffect(() => {
-    list.current.scrollToOffset({ offset: overflow, animated: false });
-  }, [newest.id, overflow]);
+    const overflow = newest.role === "coach" ? newestHeight - listHeight.current : 0;
+    list.current.scrollToOffset({ offset: Math.max(0, overflow), animated: false });
+  }, [newest.id, newest.role, newestHeight]);
 
   function drawMessage({ item }) {
     if (item.role === "user") return <Question message={item} />;
@@ -37,7 +37,9 @@ export default function Thread({ messages, onReachOldest }) {
       data={messages}
       renderItem={drawMessage}
       ListHeaderComponent={newest.status === "pending" ? OutboxStatus : null}
-      onLayout={(event) => setListHeight(heightIn(event))}
+      onLayout={(event) => {
+        listHeight.current = heightIn(event);
+      }}
       onEndReached={onReachOldest}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -4,7 +4,7 @@ import Notice from "../../../components/ui/Notice";
 import Pill from "../../../components/ui/Pill";
 import RowGroup from "../../../components/ui/RowGroup";
 import { countOf } from "../../../rules/format";
-import { MOST_PHOTOS, mealLabelOf, likelyDateOf } from "../../../rules/importRows";
+import { MOST_PHOTOS, mealLabelOf, likelyDateOf, repeatsOf } from "../../../rules/importRows";
 import { SAME_MEAL_MINUTES, findExtraShots } from "../../../rules/sameMeal";
 import AllAtOnce from "./AllAtOnce";
 import FailedRow from "./FailedRow";
@@ -19,6 +19,7 @@ const MOST_UNREAD_ROWS_DRAWN = 4;
 export default function ImportGroups({ rows, groups, edits, dayStart, savedMeals }) {
   const { unread, open, waiting, ready, failed, duplicates, repeats } = groups;
   const extraShots = findExtraShots(ready, savedMeals);
+  const extraRows = ready.filter((row) => extraShots.has(row.uri));
 
   const drawRow = (row) => (
     <PhotoRow
@@ -74,7 +75,9 @@ export default function ImportGroups({ rows, groups, edits, dayStart, savedMeals
               <Pill
                 label="Keep one photo a meal"
                 tone="solid"
-                onPress={() => edits.drop(ready.filter((row) => extraShots.has(row.uri)))}
+                onPress={() =>
+                  edits.drop(extraRows.flatMap((row) => [row, ...repeatsOf(row, rows)]))
+                }
               />
             }
           >
