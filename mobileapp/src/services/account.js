@@ -2,7 +2,7 @@ import { localIdNote } from "../storage/accountNotes";
 import { openDatabase } from "../storage/database";
 import { createQueue } from "../storage/queue";
 import { openSettings } from "../storage/settings";
-import { registerUser } from "../storage/users";
+import { writeUser } from "../storage/users";
 import { presentTime } from "./present";
 import { callServer } from "./server";
 
@@ -60,7 +60,7 @@ export async function openAccount(device, { token, user }, onTokenRefused) {
   };
 
   try {
-    await registerUser(database, {
+    await writeUser(database, {
       id,
       authSubject: user.id,
       email: user.email,

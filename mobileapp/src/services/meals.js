@@ -64,7 +64,7 @@ export const saveMeal = ({ database, device }, { id, takenAt, label, note }) =>
   });
 
 /** The row goes first: a file that is left behind is swept at the next launch. */
-export async function deleteMeal(account, id) {
+export async function deleteMealAndPhoto(account, id) {
   const meal = await readMeal(account.database, id);
   await deleteMealRow(account.database, id);
   if (meal?.photoName) await account.device.photos.remove(account.id, meal.photoName);

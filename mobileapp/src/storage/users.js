@@ -1,6 +1,6 @@
 // Each account has a database of its own, so this table holds one row.
 
-export const registerUser = (database, user) =>
+export const writeUser = (database, user) =>
   database.run(
     `INSERT INTO users (id, authSubject, email, displayName, timezone, createdAt)
      VALUES (?, ?, ?, ?, ?, ?)

@@ -1,4 +1,10 @@
-import { END_OF_TIME, deleteMeal, loadMealDraft, loadMealPage, saveMeal } from "../services/meals";
+import {
+  END_OF_TIME,
+  deleteMealAndPhoto,
+  loadMealDraft,
+  loadMealPage,
+  saveMeal,
+} from "../services/meals";
 import { api } from "./api";
 
 export const MEAL_WRITE_TAGS = ["Meals", "Scores"];
@@ -31,7 +37,7 @@ export const {
       invalidatesTags: MEAL_WRITE_TAGS,
     }),
     deleteMeal: build.mutation({
-      query: (id) => (account) => deleteMeal(account, id),
+      query: (id) => (account) => deleteMealAndPhoto(account, id),
       invalidatesTags: MEAL_WRITE_TAGS,
     }),
   }),

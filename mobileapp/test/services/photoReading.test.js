@@ -1,4 +1,4 @@
-import { deleteMeal } from "../../src/services/meals";
+import { deleteMealAndPhoto } from "../../src/services/meals";
 import { dinnerPhoto, lunchPhoto, makePhoto, textFile } from "../support/photoFiles";
 import { importFiles, pickFiles, previewFiles, readPicked } from "../support/photoImport";
 import { openTestAccount } from "../support/testAccount";
@@ -56,7 +56,7 @@ test("a deleted meal's photo can be imported again", async () => {
   const photo = await makePhoto(SHOT);
   await importFiles(account, [photo]);
   const { id } = await account.database.first("SELECT id FROM meals");
-  await deleteMeal(account, id);
+  await deleteMealAndPhoto(account, id);
   expect(await statusesOf([photo])).toEqual(["open"]);
 });
 
