@@ -46,7 +46,7 @@ export default function ActivityRhythm({ scores, days, laterDays }) {
         days={days}
         laterDays={laterDays}
         rowsOf={rowsOf}
-        whenEmpty="They come from your health data, or you can add an hour's by hand."
+        whenEmpty="Steps come from your health data, or you can add an hour's by hand."
       />
     </>
   );

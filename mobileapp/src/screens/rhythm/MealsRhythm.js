@@ -58,7 +58,7 @@ export default function MealsRhythm({ scores, days, laterDays }) {
         days={days}
         laterDays={laterDays}
         rowsOf={rowsOf}
-        whenEmpty="Add one here, or import photos on the Meals tab."
+        whenEmpty="Add a meal here, or import photos on the Meals tab."
       />
       <WeightList />
     </>
