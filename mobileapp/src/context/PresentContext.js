@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useEffect, useState } from "react";
 import { shallowEqual } from "react-redux";
-import { dateOf, offsetOf, withOffset } from "../rules/time";
+import { dateOf, startOfHour } from "../rules/time";
 import { presentTime } from "../services/present";
 import { useDevice } from "./DeviceContext";
 
@@ -22,7 +22,7 @@ function readPresent(device) {
   const now = presentTime(device);
   return {
     today: dateOf(now),
-    thisHour: withOffset(`${now.slice(0, 13)}:00:00`, offsetOf(now)),
+    thisHour: startOfHour(now),
     timeZone: device.clock.timeZone(),
     uses24Hours: device.clock.uses24Hours(),
   };

@@ -1,5 +1,6 @@
 import { File } from "expo-file-system";
 import { defaultDatabaseDirectory, openDatabaseAsync } from "expo-sqlite";
+import deleteIfThere from "./deleteIfThere";
 
 // The library's own delete leaves the side files, and after a kill those still hold records.
 const FILE_ENDINGS = ["", "-wal", "-shm", "-journal"];
@@ -9,8 +10,7 @@ export default {
 
   async remove(name) {
     for (const ending of FILE_ENDINGS) {
-      const file = new File(`file://${defaultDatabaseDirectory}`, name + ending);
-      if (file.exists) file.delete();
+      deleteIfThere(new File(`file://${defaultDatabaseDirectory}`, name + ending));
     }
   },
 };

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
+import deleteIfThere from "./deleteIfThere";
 
 // Any other setting re-encodes a photo, which changes its hash and can lose its time.
 const ORIGINAL_BYTES = {
@@ -27,10 +28,6 @@ const photosIn = (result) =>
     name: fileName ?? "",
     size: fileSize,
   }));
-
-function deleteIfThere(entry) {
-  if (entry.exists) entry.delete();
-}
 
 /** The size is read from the decoded picture, which is upright. The picker's may be turned. */
 async function renderWithin(context, longestSide) {

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import deleteIfThere from "./deleteIfThere";
 
 // A file stays here after it is shared, because on Android the other app may read it later.
 const exportsFolder = () => new Directory(Paths.cache, "exports");
@@ -14,8 +15,5 @@ export default {
     };
   },
 
-  async removeAll() {
-    const folder = exportsFolder();
-    if (folder.exists) folder.delete();
-  },
+  removeAll: async () => deleteIfThere(exportsFolder()),
 };

@@ -2,7 +2,16 @@ import { groupBy } from "./groupBy";
 import { offsetsIn, timeOfRecord } from "./healthOffsets";
 import { SHORTEST_NIGHT_MINUTES } from "./nights";
 import { sum } from "./statistics";
-import { DAY_MS, HOUR_MS, dateOf, instantOf, minutesBetween, offsetOf, timeAtOffset } from "./time";
+import {
+  DAY_MS,
+  HOUR_MS,
+  dateOf,
+  instantOf,
+  minutesBetween,
+  offsetOf,
+  startOfHour,
+  timeAtOffset,
+} from "./time";
 
 export const QUARTER_HOUR_MS = HOUR_MS / 4;
 export const HALF_DAY_MS = 12 * HOUR_MS;
@@ -11,8 +20,6 @@ export const HALF_DAY_MS = 12 * HOUR_MS;
 const NEARLY_A_DAY_MS = 22 * HOUR_MS;
 
 const quarterNumberOf = (instant) => Math.floor(instant / QUARTER_HOUR_MS);
-
-const startOfHour = (time) => time.replace(/:\d\d:\d\d/, ":00:00");
 
 /** Where the user was at an instant: where they last slept, if that was abroad, or else at home. */
 function offsetsByNight(sleep, timeZone) {

@@ -1,6 +1,5 @@
-import { addDays } from "./dates";
 import { groupBy } from "./groupBy";
-import { DAY_MINUTES, minutesBetween } from "./time";
+import { minutesBetween } from "./time";
 import { minutesIntoDay, wakingDateOf } from "./wakingDay";
 
 export const FEWEST_STEPS = 500;
@@ -9,10 +8,6 @@ const HALF_HOUR = 30;
 
 /** Hours from two zones can overlap in part. */
 export const hoursOverlap = (a, b) => Math.abs(minutesBetween(a, b)) < 60;
-
-/** The calendar date on which a waking day reaches `clock`. */
-export const calendarDateOf = (wakingDate, clock, dayStart) =>
-  addDays(wakingDate, -Math.floor((clock - dayStart) / DAY_MINUTES));
 
 /** A manual bucket hides the health buckets that it overlaps: that is how an hour is corrected. */
 function withoutHidden(buckets) {

@@ -19,6 +19,8 @@ export const clockOf = (time) =>
 /** The clock without its seconds, as a watch shows it. */
 export const minuteOf = (time) => Math.floor(clockOf(time));
 
+export const startOfHour = (time) => time.replace(/:\d\d:\d\d/, ":00:00");
+
 export const minutesBetween = (start, end) => (instantOf(end) - instantOf(start)) / MINUTE_MS;
 
 /** 425 → "07:05" */

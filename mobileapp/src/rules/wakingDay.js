@@ -29,6 +29,10 @@ export function wakingDateOf(time, dayStart) {
   return shift === 0 ? dateOf(time) : addDays(dateOf(time), shift);
 }
 
+/** The calendar date on which a waking day reaches `clock`. */
+export const calendarDateOf = (wakingDate, clock, dayStart) =>
+  addDays(wakingDate, -Math.floor((clock - dayStart) / DAY_MINUTES));
+
 export const minutesIntoDay = (time, dayStart) => wrapClock(clockOf(time) - dayStart);
 
 /** Yesterday's date still counts as today until the waking day starts: half a day is not scored. */

@@ -1,8 +1,7 @@
 import { wrapClock } from "../rules/clockMath";
-import { addDays } from "../rules/dates";
 import { mealsByWakingDate } from "../rules/mealDays";
 import { dateOf, wallTimeOf } from "../rules/time";
-import { wakingDateOf } from "../rules/wakingDay";
+import { calendarDateOf, wakingDateOf } from "../rules/wakingDay";
 import {
   deleteMealRow,
   readMeal,
@@ -24,8 +23,8 @@ async function withPhotoUri({ id, device }, meal) {
 }
 
 function startOfWakingDay(time, dayStart) {
-  const date = wakingDateOf(time, dayStart);
-  return wallTimeOf(dayStart < 0 ? addDays(date, -1) : date, wrapClock(dayStart));
+  const clock = wrapClock(dayStart);
+  return wallTimeOf(calendarDateOf(wakingDateOf(time, dayStart), clock, dayStart), clock);
 }
 
 /**
