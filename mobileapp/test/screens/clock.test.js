@@ -67,6 +67,11 @@ describe("social jetlag", () => {
     expect(await screen.findByText("Try getting up by 08:00 on days off")).toBeOnTheScreen();
   });
 
+  test("tells someone who is already up in time to keep to it", async () => {
+    await startOnClock(fourWeeks(USUAL, ["02:00", "07:15"]));
+    expect(await screen.findByText("Keep getting up by 08:00 on days off")).toBeOnTheScreen();
+  });
+
   test("of a night worker is stated with no suggestion", async () => {
     await startOnClock(fourWeeks(["09:00", "16:00"], ["00:00", "07:00"]), {
       now: `${TODAY}T18:00:00+00:00`,
@@ -83,6 +88,11 @@ test("meals are set against the clock", async () => {
   await startOnClock(fourWeeks(USUAL), { seed: (account) => storeMeals(account, times) });
   expect(await screen.findByLabelText("Eating jetlag: 1 h 30 min")).toBeOnTheScreen();
   expect(screen.getByLabelText("Last meal to sleep: 3 h")).toBeOnTheScreen();
+});
+
+test("a night worker is told why meals are not compared", async () => {
+  await startOnClock(fourWeeks(["08:00", "15:00"], USUAL));
+  expect(await screen.findByText(/first and last meals cannot be compared/)).toBeOnTheScreen();
 });
 
 test("the window moves on at midnight while the app stays open", async () => {
