@@ -1,7 +1,5 @@
-import { countedNights } from "./clockDays";
 import { clockGap, wrapClock } from "./clockMath";
 import { mealsByWakingDate } from "./mealDays";
-import { jetlagBetween } from "./socialJetlag";
 import { mean } from "./statistics";
 import { minutesBetween } from "./time";
 
@@ -36,11 +34,11 @@ function lastMealToSleep(mealDays) {
 
 /**
  * When the user eats on the Clock's `days`. The waking day `today` is still under way, so its last
- * meal is not known and it is left out. With too few days the result holds only `dayCounts`.
+ * meal is not known and it is left out. With too few days the result holds only `dayCounts`, and
+ * with too much social `jetlag` only `areDaysTooUnlike`.
  */
-export function mealsOnClock({ meals, days, dayStart }, today) {
-  if (jetlagBetween(countedNights(days))?.hours > MOST_HOURS_APART)
-    return { areDaysTooUnlike: true };
+export function mealsOnClock({ meals, days, jetlag, dayStart }, today) {
+  if (jetlag?.hours > MOST_HOURS_APART) return { areDaysTooUnlike: true };
 
   const mealsOn = mealsByWakingDate(meals, dayStart);
   const mealDays = days

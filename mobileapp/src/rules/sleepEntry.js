@@ -1,7 +1,7 @@
 // Typing in sleep. An "entry" is what the form holds: `{ date, bedtime, wake }`, where the date is
 // the one the user woke on.
 import { wrapClock } from "./clockMath";
-import { addDays, datesEnding } from "./dates";
+import { addDays } from "./dates";
 import { formatClock, formatDate, formatLength } from "./format";
 import { nightsOf, overlaps } from "./nights";
 import {
@@ -29,10 +29,11 @@ export const entryOf = ({ start, end }) => ({
  */
 export function sessionOf({ date, bedtime, wake }, timeZone, like) {
   const end = editedTime(like?.end, wallTimeOf(date, wake), timeZone);
-  const start = datesEnding(addDays(date, 1), 5)
-    .map((day) => editedTime(like?.start, wallTimeOf(day, bedtime), timeZone))
-    .findLast((candidate) => minutesBetween(candidate, end) >= 0);
-  return { start, end };
+  function lastStartUpTo(day) {
+    const start = editedTime(like?.start, wallTimeOf(day, bedtime), timeZone);
+    return minutesBetween(start, end) >= 0 ? start : lastStartUpTo(addDays(day, -1));
+  }
+  return { start: lastStartUpTo(addDays(date, 1)), end };
 }
 
 /** The offsets for a date between two nights that were spent in one zone, as a `{ start, end }`. */

@@ -33,13 +33,13 @@ export async function loadClock({ database }, now) {
   const chronotype = analyseChronotype(records, today);
   const before = analyseChronotype(records, addDays(today, -CLOCK_DAYS));
 
-  const { days } = chronotype;
+  const { days, jetlag } = chronotype;
   const meals = await readMealsAround(database, days[0].date, today);
   const dayStart = dayStartOn(records.sleep, today);
   return {
     chronotype,
     jetlagBefore: before.jetlag ?? null,
-    eating: mealsOnClock({ meals, days, dayStart }, wakingToday(now, dayStart)),
+    eating: mealsOnClock({ meals, days, jetlag, dayStart }, wakingToday(now, dayStart)),
     hasWeeklyDaysOff: records.daysOff.length > 0,
     hasSleep: (await readLastWakeBefore(database, addDays(today, 1))) !== null,
   };

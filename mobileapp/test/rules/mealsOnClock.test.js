@@ -12,8 +12,10 @@ const WORKDAYS = [
 const SATURDAY = mealsAt("2027-03-13", "10:00", "21:00");
 const FOUR_DAYS = [...WORKDAYS, ...SATURDAY, ...mealsAt("2027-03-14", "10:00", "21:00")];
 
-const eating = (meals, sleep = fourWeeks(["01:00", "07:00"])) =>
-  mealsOnClock({ meals, days: analyse(sleep).days, dayStart: 240 }, TODAY);
+function eating(meals, sleep = fourWeeks(["01:00", "07:00"])) {
+  const { days, jetlag } = analyse(sleep);
+  return mealsOnClock({ meals, days, jetlag, dayStart: 240 }, TODAY);
+}
 
 test("eating jetlag is the shift in the midpoint of first and last meal", () => {
   expect(eating(FOUR_DAYS).eatingJetlagMinutes).toBe(120);

@@ -8,7 +8,10 @@ import { readImport, saveImport } from "../../../store/photoImport";
 const createEdits = (device, readNow, change) => ({
   setTime: (row, takenAt) => change([timeSet(row, takenAt, "user", readNow())]),
   setLabel: ({ uri }, label) => change([{ uri, label }]),
-  acceptGuesses: (rows) => change(rows.map((row) => guessAccepted(row, readNow()))),
+  acceptGuesses(rows) {
+    const now = readNow();
+    change(rows.map((row) => guessAccepted(row, now)));
+  },
   confirmTimes: (rows) => change(rows.map(({ uri }) => ({ uri, doubt: null }))),
   drop(rows) {
     change(rows.map(({ uri }) => ({ uri, status: "dropped" })));
